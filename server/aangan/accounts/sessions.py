@@ -1,0 +1,59 @@
+"""Session tokens: JWTs whose subject is the ID of a revocable `auth_sessions` row."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, delete, select
+
+from aangan.accounts.models import AuthSession, User
+from aangan.clock import get_current_time
+from aangan.database import db
+from aangan.enums import Role
+
+SESSION_LIFETIME = timedelta(days=180)
+
+# Built once, because every request executes it.
+_CALLER_QUERY = (
+    select(User.id, User.role)
+    .join(AuthSession, AuthSession.user_id == User.id)
+    .where(AuthSession.id == bindparam("session_id"), User.deleted_at.is_(None))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session_id: UUID
+    user_id: UUID
+    role: Role
+
+
+def create_session_token(user: User) -> str:
+    """Add a session for `user` to the current transaction and return its token."""
+    session = AuthSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
+    db.session.add(session)
+    db.session.flush()
+    return create_access_token(str(session.id), expires_delta=SESSION_LIFETIME)
+
+
+def find_caller(token: str) -> Caller | None:
+    """Return None if `token` is malformed, forged, expired or revoked."""
+    try:
+        session_id = UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException, ValueError):
+        return None
+    row = db.session.connection().execute(_CALLER_QUERY, {"session_id": session_id}).first()
+    return Caller(session_id, *row) if row else None
+
+
+def revoke_session(session_id: UUID) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.expires_at < get_current_time()))
+    db.session.commit()

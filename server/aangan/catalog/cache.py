@@ -1,0 +1,33 @@
+"""Per-process caching of values derived from the catalog."""
+
+from collections.abc import Callable
+from functools import lru_cache, wraps
+from typing import TypeVar
+from uuid import UUID
+
+from sqlalchemy import select
+
+from aangan.catalog.models import CatalogVersion
+from aangan.database import db
+
+ValueT = TypeVar("ValueT")
+
+_VERSION_QUERY = select(CatalogVersion.version)
+
+
+def cache_by_catalog_version(load_value: Callable[[], ValueT]) -> Callable[[], ValueT]:
+    """Reuse the result of `load_value` until cities, materials, plants or styles change.
+
+    Each call reads the version from the database, so every process sees an edit at once. The
+    result is shared between threads and must not contain ORM instances.
+    """
+
+    @lru_cache(maxsize=1)
+    def load_for_version(_version: UUID) -> ValueT:
+        return load_value()
+
+    @wraps(load_value)
+    def get_value() -> ValueT:
+        return load_for_version(db.session.connection().execute(_VERSION_QUERY).scalar_one())
+
+    return get_value

@@ -1,0 +1,64 @@
+"""Decodes untrusted images and re-encodes them without metadata."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps
+
+from aangan.api.errors import ApiError, PayloadTooLargeError
+
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+MAX_PIXEL_COUNT = 40_000_000
+MAX_EDGE_PIXELS = 1280
+MAX_CHAT_PHOTO_BYTES = 1_000_000
+CHAT_PHOTO_QUALITIES = (85, 70, 50, 30)
+CATALOG_IMAGE_QUALITY = 82
+THUMBNAIL_QUALITY = 70
+TOO_MANY_PIXELS_MESSAGE = "Choose a photo of at most 40 megapixels"
+
+
+def encode_chat_photo(content: bytes) -> bytes:
+    """Return a JPEG within MAX_EDGE_PIXELS and MAX_CHAT_PHOTO_BYTES."""
+    image = _decode_image(content, MAX_EDGE_PIXELS)
+    if image.mode == "RGBA":
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+    for quality in CHAT_PHOTO_QUALITIES:
+        encoded = _encode_image(image, "JPEG", quality)
+        if len(encoded) <= MAX_CHAT_PHOTO_BYTES:
+            break
+    return encoded
+
+
+def encode_catalog_image(content: bytes) -> bytes:
+    """Return a WebP within MAX_EDGE_PIXELS, with transparency preserved."""
+    return _encode_image(_decode_image(content, MAX_EDGE_PIXELS), "WEBP", CATALOG_IMAGE_QUALITY)
+
+
+def encode_thumbnail(content: bytes, max_edge_pixels: int) -> bytes:
+    return _encode_image(_decode_image(content, max_edge_pixels), "WEBP", THUMBNAIL_QUALITY)
+
+
+def _decode_image(content: bytes, max_edge_pixels: int) -> Image.Image:
+    """Return an upright RGB or RGBA image that fits `max_edge_pixels`. Never enlarges."""
+    max_size = (max_edge_pixels, max_edge_pixels)
+    try:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+            # Only the header has been read so far.
+            if source.width * source.height > MAX_PIXEL_COUNT:
+                raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE)
+            # A JPEG decodes at a reduced scale, which saves time and memory.
+            source.draft(None, max_size)
+            ImageOps.exif_transpose(source, in_place=True)
+            image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+    except Image.DecompressionBombError:
+        raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
+    except (OSError, SyntaxError, ValueError):
+        raise ApiError(422, "invalid_image", "Choose a JPEG, PNG or WebP photo") from None
+    image.thumbnail(max_size, Image.Resampling.LANCZOS)
+    image.info.clear()
+    return image
+
+
+def _encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
+    output = BytesIO()
+    image.save(output, image_format, quality=quality)
+    return output.getvalue()
