@@ -1,0 +1,27 @@
+"""The starter catalog as in-memory values, for tests of pure functions."""
+
+import json
+from uuid import uuid4
+
+from aangan.assistant.listed_catalog import ListedCatalog
+from aangan.catalog.schemas import MaterialSchema, PlantSchema
+from aangan.settings import SEED_DIRECTORY
+
+
+def read_seed_file(file_name):
+    return json.loads((SEED_DIRECTORY / file_name).read_text(encoding="utf-8"))
+
+
+def load_items(schema, file_name):
+    defaults = {"imageUrl": None, "thumbnailUrl": None, "archived": False}
+    return [
+        schema.model_validate({**item, **defaults, "id": uuid4()})
+        for item in read_seed_file(file_name)
+    ]
+
+
+CATALOG = ListedCatalog(
+    load_items(MaterialSchema, "materials.json"), load_items(PlantSchema, "plants.json")
+)
+ITEMS_BY_ID = {item.id: item for item in [*CATALOG.materials, *CATALOG.plants]}
+IDS_BY_SLUG = {item.slug: item.id for item in ITEMS_BY_ID.values()}
