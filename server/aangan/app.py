@@ -12,6 +12,7 @@ from aangan.blueprints import register_blueprints
 from aangan.catalog.commands import commands as catalog_commands
 from aangan.database import db
 from aangan.dependencies import Dependencies
+from aangan.live import init_live_updates
 from aangan.settings import SERVER_DIRECTORY, Settings
 
 MAX_JSON_BODY_BYTES = 64 * 1024
@@ -45,6 +46,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     JWTManager(app)
+    init_live_updates(app)
 
     app.before_request(enforce_access)
     register_blueprints(app)

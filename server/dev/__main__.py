@@ -11,7 +11,9 @@ from aangan.catalog.starter_import import import_starter_catalog
 from aangan.settings import load_settings
 from dev.app import DevelopmentSettings, create_development_app
 from dev.databases import create_database_if_missing, drop_database
+from dev.job_threads import start_job_threads
 from dev.logins import SIGN_IN_CODE, TEST_LOGINS, seed_test_logins
+from dev.sample_vendors import seed_sample_vendors
 
 
 def prepare_database(settings: DevelopmentSettings, reset: bool) -> None:
@@ -35,6 +37,8 @@ def run_server(reset: bool) -> None:
         flask_migrate.upgrade()
         import_starter_catalog()
         seed_test_logins()
+        seed_sample_vendors()
+    start_job_threads(app)
 
     click.echo(f"Test logins, each with the code {SIGN_IN_CODE}:")
     for email, _display_name, _role in TEST_LOGINS:
