@@ -85,3 +85,11 @@ def encode_image(size=(64, 48), image_format="JPEG", mode="RGB", color="green", 
 def upload_image(client, content=None, purpose="chat"):
     content = encode_image() if content is None else content
     return client.post("/media", data={"file": (BytesIO(content), "a.jpg"), "purpose": purpose})
+
+
+def sign_in(client, email):
+    """Sign `client` in through the API and return the session response's body."""
+    challenge = client.post("/auth/codes", json={"email": email}).json
+    session = client.post("/auth/session", json={**challenge, "code": SIGN_IN_CODE}).json
+    client.set_token(session["token"])
+    return session

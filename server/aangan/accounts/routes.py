@@ -1,6 +1,7 @@
 from flask import Blueprint, request
 
 from aangan.accounts.access import get_caller, get_current_user
+from aangan.accounts.deletion import delete_account
 from aangan.accounts.schemas import (
     ProfileUpdate,
     SessionRequest,
@@ -54,3 +55,10 @@ def put_profile(body: ProfileUpdate) -> UserSchema:
     user = get_current_user()
     update_profile(user, body)
     return serialize_user(user)
+
+
+@blueprint.delete("/me")
+@operation()
+def delete_own_account() -> None:
+    """Signs out every device at once. A periodic job then removes the records and photos."""
+    delete_account(get_caller().user_id)

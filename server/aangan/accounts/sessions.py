@@ -36,7 +36,8 @@ def create_session_token(user: User) -> str:
     session = AuthSession(user_id=user.id, expires_at=get_current_time() + SESSION_LIFETIME)
     db.session.add(session)
     db.session.flush()
-    return create_access_token(str(session.id), expires_delta=SESSION_LIFETIME)
+    token: str = create_access_token(str(session.id), expires_delta=SESSION_LIFETIME)
+    return token
 
 
 def find_caller(token: str) -> Caller | None:

@@ -12,8 +12,8 @@ MAX_EDGE_PIXELS = 1280
 MAX_CHAT_PHOTO_BYTES = 1_000_000
 CHAT_PHOTO_QUALITIES = (85, 70, 50, 30)
 CATALOG_IMAGE_QUALITY = 82
-THUMBNAIL_QUALITY = 70
-TOO_MANY_PIXELS_MESSAGE = "Choose a photo of at most 40 megapixels"
+THUMBNAIL_QUALITY = 60
+THUMBNAIL_ALPHA_QUALITY = 50
 
 
 def encode_chat_photo(content: bytes) -> bytes:
@@ -34,31 +34,33 @@ def encode_catalog_image(content: bytes) -> bytes:
 
 
 def encode_thumbnail(content: bytes, max_edge_pixels: int) -> bytes:
-    return _encode_image(_decode_image(content, max_edge_pixels), "WEBP", THUMBNAIL_QUALITY)
+    image = _decode_image(content, max_edge_pixels)
+    return _encode_image(image, "WEBP", THUMBNAIL_QUALITY, alpha_quality=THUMBNAIL_ALPHA_QUALITY)
 
 
 def _decode_image(content: bytes, max_edge_pixels: int) -> Image.Image:
     """Return an upright RGB or RGBA image that fits `max_edge_pixels`. Never enlarges."""
-    max_size = (max_edge_pixels, max_edge_pixels)
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
             # Only the header has been read so far.
             if source.width * source.height > MAX_PIXEL_COUNT:
-                raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE)
+                raise Image.DecompressionBombError
             # A JPEG decodes at a reduced scale, which saves time and memory.
-            source.draft(None, max_size)
+            source.draft(None, (max_edge_pixels, max_edge_pixels))
             ImageOps.exif_transpose(source, in_place=True)
             image = source.convert("RGBA" if source.has_transparency_data else "RGB")
     except Image.DecompressionBombError:
-        raise PayloadTooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
-    except (OSError, SyntaxError, ValueError):
+        raise PayloadTooLargeError("Choose a photo of at most 40 megapixels") from None
+    except Exception:
+        # Pillow's parsers raise unrelated types on corrupt input, such as IndexError for EXIF.
         raise ApiError(422, "invalid_image", "Choose a JPEG, PNG or WebP photo") from None
-    image.thumbnail(max_size, Image.Resampling.LANCZOS)
     image.info.clear()
-    return image
+    scale = min(1, max_edge_pixels / max(image.size))
+    width, height = (max(1, round(edge * scale)) for edge in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS)
 
 
-def _encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
+def _encode_image(image: Image.Image, image_format: str, quality: int, **options: int) -> bytes:
     output = BytesIO()
-    image.save(output, image_format, quality=quality)
+    image.save(output, image_format, quality=quality, **options)
     return output.getvalue()
