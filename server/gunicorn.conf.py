@@ -1,7 +1,5 @@
 """gunicorn's configuration for the API. gunicorn reads this file from the working directory."""
 
-import os
-
 from aangan.settings import ProductionSettings, load_settings
 
 REQUEST_THREAD_COUNT = 8
@@ -10,13 +8,15 @@ REQUEST_THREAD_COUNT = 8
 _settings = load_settings(ProductionSettings)
 
 wsgi_app = "aangan.wsgi:app"
-bind = os.environ.get("API_BIND", "127.0.0.1:8000")
-workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+bind = "127.0.0.1:8000"
+workers = 2
 worker_class = "gthread"
 # Stalled model calls can never occupy the threads that serve other requests.
 threads = REQUEST_THREAD_COUNT + _settings.assistant_max_concurrent_calls
 # A restart lets model calls in progress finish.
 graceful_timeout = int(_settings.assistant_timeout_seconds) + 5
+# The default socket path would be shared with the live-update process.
+control_socket_disable = True
 
 # Method and path only: no query string, header or body, hence no token, code or message text.
 accesslog = "-"

@@ -49,7 +49,6 @@ class Settings(BaseSettings):
     database_url: DatabaseUrl
     database_pool_size: PositiveInt = 10
     secret_key: SecretStr
-    redis_url: RedisUrl | None = None
     trusted_proxy_count: NonNegativeInt = 0
 
     sign_in_codes_per_address_and_ip_per_hour: PositiveInt = 5

@@ -63,9 +63,7 @@ def clear_vendor_owner(vendor_id: UUID) -> Vendor:
 
 
 def _lock_vendor(vendor_id: UUID) -> Vendor | None:
-    # The joined city is loaded in a second step: a locking join can drop a row edited meanwhile.
-    db.session.execute(select(Vendor.id).where(Vendor.id == vendor_id).with_for_update())
-    return db.session.get(Vendor, vendor_id)
+    return db.session.get(Vendor, vendor_id, with_for_update={"of": Vendor})
 
 
 def _lock_existing_vendor(vendor_id: UUID) -> Vendor:

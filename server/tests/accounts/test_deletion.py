@@ -8,7 +8,6 @@ from aangan.accounts.models import User
 from aangan.catalog.models import CatalogVersion
 from aangan.database import Base, db
 from aangan.media.storage import DirectoryStorage
-from tests.admin.listings import create_listing, send_quote_request
 from tests.factories import (
     UPDATED_AT,
     build_air_kit,
@@ -17,6 +16,7 @@ from tests.factories import (
     create_material,
     create_user,
 )
+from tests.quotes.factories import build_quote_request, create_vendor
 from tests.support import create_client, sign_in, upload_image
 
 
@@ -37,7 +37,7 @@ def list_files(directory):
 def add_user_with_data(app):
     """A function that signs in a new user who then uses every feature. It adds no shared row."""
     material = create_material()
-    listing = create_listing(owner=create_user())
+    listing = create_vendor()
     estimate, air_kit, moodboard = build_estimate(), build_air_kit(), build_moodboard()
 
     def add_user(email):
@@ -53,7 +53,7 @@ def add_user_with_data(app):
             client.delete(f"/estimates/{uuid4()}?updatedAt={UPDATED_AT}"),
             client.post("/conversations", json={"id": conversation_id}),
             client.post(f"/conversations/{conversation_id}/messages", json=message),
-            send_quote_request(client, listing, estimateId=estimate_id),
+            client.post("/quotes", json=build_quote_request(listing, estimateId=estimate_id)),
         ]
         assert [response.json for response in responses if response.status_code >= 300] == []
         return client
@@ -148,7 +148,7 @@ def test_purging_curator_keeps_catalog_images(curator_client, anonymous_client):
 def test_deleting_homeowner_hides_requests_from_vendor(client):
     owner = create_user()
     vendor_client = create_client(owner)
-    send_quote_request(client, create_listing(owner=owner))
+    client.post("/quotes", json=build_quote_request(create_vendor(owner)))
     assert len(vendor_client.get("/quotes/inbox").json["items"]) == 1
 
     client.delete("/me")
@@ -158,8 +158,8 @@ def test_deleting_homeowner_hides_requests_from_vendor(client):
 
 def test_deleting_vendor_unlinks_listing_and_declines_open_requests(client):
     owner = create_user()
-    listing = create_listing(owner=owner)
-    send_quote_request(client, listing)
+    listing = create_vendor(owner)
+    client.post("/quotes", json=build_quote_request(listing))
 
     create_client(owner).delete("/me")
 

@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.admin.listings import create_listing, send_quote_request
 from tests.factories import create_user
+from tests.quotes.factories import build_quote_request, create_vendor
 from tests.support import create_client, run_concurrently, upload_image
 
 VENDOR = {
@@ -64,13 +64,13 @@ def test_deleted_account_cannot_be_looked_up_or_linked(curator_client, client, u
     client.delete("/me")
 
     assert curator_client.get(f"/admin/users/{user.id}").status_code == 404
-    assert list(link_vendor(curator_client, create_listing(), user.id).json["fieldErrors"]) == [
-        "userId"
-    ]
+    assert list(
+        link_vendor(curator_client, create_vendor(owner_user_id=None), user.id).json["fieldErrors"]
+    ) == ["userId"]
 
 
 def test_role_follows_link_and_unlink(curator_client, client, user):
-    listing = create_listing()
+    listing = create_vendor(owner_user_id=None)
 
     assert link_vendor(curator_client, listing, user.id).json["ownerUserId"] == str(user.id)
     assert get_role_and_vendor_id(client) == ("vendor", str(listing.id))
@@ -80,7 +80,7 @@ def test_role_follows_link_and_unlink(curator_client, client, user):
 
 
 def test_curator_keeps_role_through_link_and_unlink(curator_client, curator):
-    listing = create_listing()
+    listing = create_vendor(owner_user_id=None)
 
     link_vendor(curator_client, listing, curator.id)
     assert get_role_and_vendor_id(curator_client) == ("curator", str(listing.id))
@@ -90,7 +90,8 @@ def test_curator_keeps_role_through_link_and_unlink(curator_client, curator):
 
 
 def test_relinking_ends_previous_owners_access(curator_client, client, user):
-    listing = create_listing(owner=user)
+    listing = create_vendor(owner_user_id=None)
+    link_vendor(curator_client, listing, user.id)
 
     link_vendor(curator_client, listing, create_user().id)
 
@@ -98,7 +99,7 @@ def test_relinking_ends_previous_owners_access(curator_client, client, user):
 
 
 def test_concurrent_links_give_an_account_one_listing(curator_client, user):
-    listings = [create_listing() for _ in range(4)]
+    listings = [create_vendor(owner_user_id=None) for _ in range(4)]
 
     responses = run_concurrently(
         [lambda listing=item: link_vendor(curator_client, listing, user.id) for item in listings]
@@ -119,8 +120,8 @@ def test_concurrent_links_give_an_account_one_listing(curator_client, user):
 def test_listing_change_sets_status_of_open_request(
     curator_client, client, method, path_suffix, body, expected_status
 ):
-    listing = create_listing(owner=create_user())
-    send_quote_request(client, listing)
+    listing = create_vendor()
+    client.post("/quotes", json=build_quote_request(listing))
 
     curator_client.open(f"/admin/vendors/{listing.id}{path_suffix}", method=method, json=body)
 
@@ -129,8 +130,8 @@ def test_listing_change_sets_status_of_open_request(
 
 def test_repeated_link_keeps_open_requests(curator_client, client):
     owner = create_user()
-    listing = create_listing(owner=owner)
-    send_quote_request(client, listing)
+    listing = create_vendor(owner)
+    client.post("/quotes", json=build_quote_request(listing))
 
     link_vendor(curator_client, listing, owner.id)
 

@@ -4,17 +4,26 @@ import pytest
 
 from aangan.settings import SERVER_DIRECTORY, ProductionSettings, load_settings
 
+REQUIRED_VARIABLES = {
+    "ASSISTANT_BASE_URL",
+    "ASSISTANT_MODEL",
+    "DATABASE_URL",
+    "MAIL_SENDER",
+    "MEDIA_DIRECTORY",
+    "REDIS_URL",
+    "SECRET_KEY",
+    "SMTP_HOST",
+}
+
 
 def test_every_missing_setting_is_named(production_environment, monkeypatch):
-    for name in production_environment:
+    for name in REQUIRED_VARIABLES:
         monkeypatch.setenv(name, "")
 
     with pytest.raises(SystemExit) as exit_info:
         load_settings(ProductionSettings)
 
-    assert set(re.findall(r"(\w+) is required", str(exit_info.value))) == set(
-        production_environment
-    )
+    assert set(re.findall(r"(\w+) is required", str(exit_info.value))) == REQUIRED_VARIABLES
 
 
 @pytest.mark.parametrize(
