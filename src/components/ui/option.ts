@@ -1,0 +1,7 @@
+import type { IconName } from './Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}

@@ -1,0 +1,13 @@
+function normalizeSearchText(text: string): string {
+  return text.toLowerCase().replace(/[‘’]/g, "'").replace(/[-_]/g, ' ');
+}
+
+/** Returns a predicate that is true when every word of `query` occurs in one of the texts, ignoring case. */
+export function createSearchMatcher(query: string): (texts: readonly string[]) => boolean {
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
+  return (texts) => {
+    if (words.length === 0) return true;
+    const searchedText = normalizeSearchText(texts.join(' '));
+    return words.every((word) => searchedText.includes(word));
+  };
+}
