@@ -71,4 +71,4 @@ def _get_column_values(write: CatalogItemWrite | TemplateWrite) -> dict[str, obj
 
 def _create_slug(name: str, item_id: UUID) -> str:
     """The ID suffix keeps the slug distinct from those of namesakes and future starter items."""
-    return "-".join([*re.findall(r"[a-z0-9]+", name.lower()), item_id.hex[:8]])
+    return "-".join([*re.findall(r"[a-z0-9]+", name.lower()), item_id.hex])

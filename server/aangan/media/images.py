@@ -13,7 +13,8 @@ MAX_CHAT_PHOTO_BYTES = 1_000_000
 CHAT_PHOTO_QUALITIES = (85, 70, 50, 30)
 CATALOG_IMAGE_QUALITY = 82
 THUMBNAIL_QUALITY = 60
-THUMBNAIL_ALPHA_QUALITY = 50
+# A lower value leaves visible bands in soft shadows.
+THUMBNAIL_ALPHA_QUALITY = 80
 
 
 def encode_chat_photo(content: bytes) -> bytes:

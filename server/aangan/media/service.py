@@ -18,7 +18,7 @@ from aangan.settings import get_settings
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 UNREFERENCED_MEDIA_LIFETIME = timedelta(hours=24)
-THUMBNAIL_EDGE_PIXELS = {ImageSize.SMALL: 270, ImageSize.MEDIUM: 440}
+THUMBNAIL_EDGE_PIXELS = {ImageSize.SMALL: 270, ImageSize.MEDIUM: 400}
 
 
 def get_storage_key(media_id: UUID, size: ImageSize = ImageSize.FULL) -> str:

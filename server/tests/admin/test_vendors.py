@@ -3,9 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_user
+from tests.factories import create_city, create_user
 from tests.quotes.factories import build_quote_request, create_vendor
-from tests.support import create_client, run_concurrently, upload_image
+from tests.support import create_client, record_statements, run_concurrently, upload_image
 
 VENDOR = {
     "name": "Deccan Stone",
@@ -136,3 +136,17 @@ def test_repeated_link_keeps_open_requests(curator_client, client):
     link_vendor(curator_client, listing, owner.id)
 
     assert create_client(owner).get("/quotes/inbox").json["items"][0]["status"] == "sent"
+
+
+def test_vendor_list_statement_count_is_independent_of_row_count(curator_client):
+    def count_statements():
+        with record_statements() as statements:
+            curator_client.get("/admin/vendors")
+        return len(statements)
+
+    create_vendor()
+    initial_count = count_statements()
+    for index in range(5):
+        create_vendor(city=create_city(f"City {index}"))
+
+    assert count_statements() == initial_count

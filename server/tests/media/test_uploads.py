@@ -67,7 +67,7 @@ def test_transparent_chat_photo_gets_white_background(client):
 
 
 @pytest.mark.parametrize(
-    ("query", "expected_width"), [("", 800), ("?size=medium", 440), ("?size=small", 270)]
+    ("query", "expected_width"), [("", 800), ("?size=medium", 400), ("?size=small", 270)]
 )
 def test_catalog_image_keeps_transparency_in_every_size(curator_client, query, expected_width):
     content = encode_image((800, 800), "PNG", "RGBA", (0, 0, 0, 0))
