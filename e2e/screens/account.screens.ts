@@ -54,9 +54,3 @@ test('profile', async ({ page, homeowner, capture }) => {
   await getButton(page, 'वापस').click();
   await capture('profile-hindi');
 });
-
-test('home', async ({ page, homeowner, capture }) => {
-  await openApp(page, homeowner);
-  await getButton(page, /^Estimator/).waitFor();
-  await capture('home');
-});

@@ -1,6 +1,6 @@
 import { test as base } from '@playwright/test';
 
-import { createHomeowner } from './api';
+import { createHomeowner, SIGN_IN_CODE } from './api';
 import { APP_URL } from './environment';
 
 export { expect } from '@playwright/test';
@@ -36,6 +36,12 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 /** Screens below the top of the stack stay in the document, so this matches visible text only. */
 export const getText = (page, text) =>
   page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+
+export async function signInThroughScreens(page, email) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await getButton(page, 'Email me a code').click();
+  await page.getByLabel('6-digit code').fill(SIGN_IN_CODE);
+}
 
 export const test = base.extend({
   page: async ({ page }, provide) => provide(await preparePage(page)),

@@ -11,3 +11,8 @@ export function createSearchMatcher(query: string): (texts: readonly string[]) =
     return words.every((word) => searchedText.includes(word));
   };
 }
+
+/** A filter with no selected value matches everything. */
+export function matchesFilter<Value>(selectedValues: readonly Value[], value: Value): boolean {
+  return selectedValues.length === 0 || selectedValues.includes(value);
+}

@@ -9,7 +9,10 @@ function convertToApiItem({ sourceNotes, templates, ...item }) {
 }
 
 // The starter catalog as the API returns it, with each item's slug as its ID.
-export const materials = seedMaterials.map(convertToApiItem);
+export const materials = seedMaterials.map((material) => ({
+  ...convertToApiItem(material),
+  priceBand: 'mid',
+}));
 export const plants = seedPlants.map(convertToApiItem);
 export const styles = seedStyles.map(convertToApiItem);
 export const cities = seedCities.map(({ sourceNotes, ...city }) => ({ ...city, id: city.name }));

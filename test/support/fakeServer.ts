@@ -46,6 +46,8 @@ export class FakeServer {
     for (const [name, items] of Object.entries({ cities, materials, plants, styles })) {
       this.on(`GET /${name}`, () => ({ items }));
     }
+    this.on('GET /quotes/counts', () => ({ unreadReplyCount: 0, newRequestCount: 0 }));
+    this.on('GET /vendors', () => ({ items: [], nextCursor: null, totalCount: 0 }));
     this.addSyncedRoutes('favorites', '{itemType}/{itemId}');
     for (const resource of ['airkits', 'estimates', 'moodboards']) this.addSyncedRoutes(resource, '{id}');
   }

@@ -5,6 +5,7 @@ import { STACK_OPTIONS } from '@/components/layout/stackOptions';
 import { Onboarding } from '@/components/profile/Onboarding';
 import { getProfile } from '@/domain/profile';
 import { useThumbnailPrefetch } from '@/hooks/useCatalog';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useUser } from '@/hooks/useUser';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -23,5 +24,6 @@ export default function MainLayout() {
 function MainStack() {
   const isOnboarded = getProfile(useUser()) !== null;
   useThumbnailPrefetch();
+  useLiveUpdates();
   return isOnboarded ? <Stack screenOptions={STACK_OPTIONS} /> : <Onboarding />;
 }

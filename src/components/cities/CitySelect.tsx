@@ -7,12 +7,14 @@ import type { City } from '@/types/api';
 import { CitySheet } from './CitySheet';
 
 interface CitySelectProps {
+  /** The placeholder, and the title of the sheet. */
+  title?: string;
   cityName: string | null;
   onChange: (city: City) => void;
   invalid?: boolean;
 }
 
-export function CitySelect({ cityName, onChange, invalid }: CitySelectProps) {
+export function CitySelect({ title, cityName, onChange, invalid }: CitySelectProps) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -20,12 +22,14 @@ export function CitySelect({ cityName, onChange, invalid }: CitySelectProps) {
       <SelectBox
         label={t('common.city.label')}
         valueLabel={cityName}
-        placeholder={t('common.city.choose')}
+        placeholder={title ?? t('common.city.choose')}
         icon="location-outline"
         invalid={invalid}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <CitySheet cityName={cityName} onChange={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <CitySheet title={title} cityName={cityName} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
     </>
   );
 }

@@ -12,15 +12,16 @@ import { useCities } from '@/hooks/useCatalog';
 import type { City } from '@/types/api';
 
 interface CitySheetProps {
+  title?: string;
   cityName: string | null;
   onChange: (city: City) => void;
   onClose: () => void;
 }
 
-export function CitySheet({ cityName, onChange, onClose }: CitySheetProps) {
+export function CitySheet({ title, cityName, onChange, onClose }: CitySheetProps) {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('common.city.choose')} height="full" onClose={onClose}>
+    <Sheet title={title ?? t('common.city.choose')} height="full" onClose={onClose}>
       <CitySearch
         cityName={cityName}
         onChange={(city) => {
@@ -32,7 +33,7 @@ export function CitySheet({ cityName, onChange, onClose }: CitySheetProps) {
   );
 }
 
-function CitySearch({ cityName, onChange }: Omit<CitySheetProps, 'onClose'>) {
+function CitySearch({ cityName, onChange }: Pick<CitySheetProps, 'cityName' | 'onChange'>) {
   const { t } = useTranslation();
   const citiesQuery = useCities();
   const [searchText, setSearchText] = useState('');

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes } from '@/config/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -15,15 +15,22 @@ interface ScreenScrollProps {
   onRefresh?: () => Promise<unknown>;
   /** Replaces the default gutter and gap. */
   className?: string;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** The scrolling body of a Screen. It keeps the focused field above the keyboard and the Footer. */
-export function ScreenScroll({ onRefresh, className = 'gap-3.5 px-5 pt-1', children }: ScreenScrollProps) {
+export function ScreenScroll({
+  onRefresh,
+  className = 'gap-3.5 px-5 pt-1',
+  ref,
+  children,
+}: ScreenScrollProps) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/layout/TabBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useQuoteCounts } from '@/hooks/useQuoteCounts';
 
 function createTabIcon(focusedName: IconName, restingName: IconName) {
   return function TabIcon({ focused, size }: { focused: boolean; size: number }) {
@@ -14,6 +15,7 @@ function createTabIcon(focusedName: IconName, restingName: IconName) {
 
 export default function TabsLayout() {
   const { t } = useTranslation();
+  const { unreadReplyCount } = useQuoteCounts();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -26,7 +28,11 @@ export default function TabsLayout() {
       />
       <Tabs.Screen
         name="quotes"
-        options={{ title: t('common.tabs.quotes'), tabBarIcon: createTabIcon('receipt', 'receipt-outline') }}
+        options={{
+          title: t('common.tabs.quotes'),
+          tabBarIcon: createTabIcon('receipt', 'receipt-outline'),
+          tabBarBadge: unreadReplyCount,
+        }}
       />
       <Tabs.Screen
         name="profile"

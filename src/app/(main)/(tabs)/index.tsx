@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EstimatorHero } from '@/components/home/EstimatorHero';
 import { ExploreTiles } from '@/components/home/ExploreTiles';
 import { HomeHeader } from '@/components/home/HomeHeader';
+import { RoleTiles } from '@/components/home/RoleTiles';
+import { TaskTiles } from '@/components/home/TaskTiles';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -20,9 +22,12 @@ export default function HomeScreen() {
         <Text role="heading" variant="display">
           {t('home.greeting', { name: displayName })}
         </Text>
+        <RoleTiles />
         <EstimatorHero />
         <SectionHeader title={t('home.explore')} />
         <ExploreTiles />
+        <SectionHeader title={t('home.getItDone')} />
+        <TaskTiles />
       </ScreenScroll>
     </Screen>
   );
