@@ -7,6 +7,8 @@ export function io(url, options) {
   const socket = Object.assign(new EventEmitter(), {
     url,
     options,
+    /** As in Socket.IO: false when the socket will not reconnect by itself. */
+    active: true,
     connect: jest.fn(),
     disconnect: jest.fn(),
   });
