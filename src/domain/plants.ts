@@ -1,6 +1,6 @@
 import type { Plant, PlantCare, PlantLight } from '@/types/api';
 
-import { createSearchMatcher } from './search';
+import { createSearchMatcher, matchesFilter } from './search';
 
 /** An empty list matches every level. */
 export interface PlantFilters {
@@ -32,12 +32,16 @@ export function filterPlants(
 ): Plant[] {
   return plants.filter(
     (plant) =>
-      (lightLevels.length === 0 || lightLevels.includes(plant.light)) &&
-      (careLevels.length === 0 || careLevels.includes(plant.care)) &&
+      matchesFilter(lightLevels, plant.light) &&
+      matchesFilter(careLevels, plant.care) &&
       (!petSafeOnly || plant.petSafe),
   );
 }
 
 export function countPlantFilters({ lightLevels, careLevels, petSafeOnly }: PlantFilters): number {
   return lightLevels.length + careLevels.length + Number(petSafeOnly);
+}
+
+export function toggleLevel<Level>(levels: readonly Level[], level: Level): Level[] {
+  return levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level];
 }

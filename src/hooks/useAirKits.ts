@@ -34,7 +34,7 @@ export function useAirKitPlants(kit: AirKit): Plant[] {
 
 /** The server's limits are checked on the device too, so that an offline edit is not refused later. */
 function createLimitError(message: string): ApiError {
-  return new ApiError(422, { code: 'air_kit_limit', message, fieldErrors: {} });
+  return new ApiError(409, { code: 'air_kit_limit', message, fieldErrors: {} });
 }
 
 /** Each action reads the kit from the sync queue, not from a render, so that taps between renders add up. */

@@ -1,0 +1,76 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describePlant } from '@/components/plants/describePlant';
+import { Button } from '@/components/ui/Button';
+import { NoResults } from '@/components/ui/NoResults';
+import { QueryFallback } from '@/components/ui/QueryFallback';
+import { SearchField } from '@/components/ui/SearchField';
+import { Sheet } from '@/components/ui/Sheet';
+import { sizes } from '@/config/theme';
+import { getQuantity } from '@/domain/airKits';
+import { searchPlants } from '@/domain/plants';
+import { useBrowsablePlants } from '@/hooks/useBrowsablePlants';
+import { useUser } from '@/hooks/useUser';
+import type { AirKit } from '@/types/api';
+
+import { AirKitItemRow } from './AirKitItemRow';
+import { describeAirKit } from './describeAirKit';
+
+/** Every tap is saved at once, so closing the sheet loses nothing. */
+export function AddPlantsSheet({ kit, onClose }: { kit: AirKit; onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      height="full"
+      title={t('airKits.addPlants')}
+      subtitle={describeAirKit(t, kit)}
+      footer={<Button label={t('airKits.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
+      <PlantPicker kit={kit} />
+    </Sheet>
+  );
+}
+
+function PlantPicker({ kit }: { kit: AirKit }) {
+  const { t } = useTranslation();
+  const { hasPets } = useUser();
+  const plantsQuery = useBrowsablePlants();
+  const [searchText, setSearchText] = useState('');
+  if (!plantsQuery.data) return <QueryFallback query={plantsQuery} />;
+
+  const plants = searchPlants(plantsQuery.data, searchText);
+  return (
+    <>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t('plants.search')}
+        className="mx-5 mb-1"
+      />
+      {plants.length === 0 ? (
+        <NoResults onClear={() => setSearchText('')} />
+      ) : (
+        <FlashList
+          data={plants}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
+          renderItem={({ item: plant }) => (
+            <AirKitItemRow
+              kitId={kit.id}
+              plantId={plant.id}
+              plant={plant}
+              quantity={getQuantity(kit.items, plant.id)}
+              caption={describePlant(t, plant)}
+              warning={hasPets && !plant.petSafe ? t('plants.keepAwayFromPets') : undefined}
+            />
+          )}
+        />
+      )}
+    </>
+  );
+}

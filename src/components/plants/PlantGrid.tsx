@@ -1,0 +1,51 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ScreenList } from '@/components/layout/ScreenList';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useAccount } from '@/hooks/useAccount';
+import type { Plant } from '@/types/api';
+
+import { PlantCard } from './PlantCard';
+
+const renderPlant = ({ item }: { item: Plant }) => <PlantCard plant={item} />;
+
+interface PlantGridProps {
+  plants: Plant[];
+  /** The grid returns to its top when this changes. */
+  queryKey: string;
+}
+
+export function PlantGrid({ plants, queryKey }: PlantGridProps) {
+  const { t } = useTranslation();
+  const { refresh } = useAccount();
+  const listRef = useRef<FlashListRef<Plant>>(null);
+
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [queryKey]);
+
+  return (
+    <ScreenList
+      ref={listRef}
+      numColumns={2}
+      data={plants}
+      renderItem={renderPlant}
+      onRefresh={refresh}
+      ListHeaderComponent={
+        <View className="-mt-1 flex-row items-center justify-between gap-3 px-[5px]">
+          <Text variant="caption" tone="muted" aria-live="polite">
+            {t('plants.count', { count: plants.length })}
+          </Text>
+          <TextButton
+            icon="leaf-outline"
+            label={t('airKits.mine')}
+            onPress={() => router.push('/air-kits')}
+          />
+        </View>
+      }
+    />
+  );
+}
