@@ -21,6 +21,11 @@ export function getProfile({
     : null;
 }
 
+/** The first word that is not an initial or a title such as `Dr.`, or else the whole name. */
+export function getGreetingName(displayName: string): string {
+  return displayName.split(/\s+/).find((word) => word.length > 1 && !word.endsWith('.')) ?? displayName;
+}
+
 export function createProfileSchema(t: TFunction): ObjectSchema<ProfileUpdate> {
   return object({
     displayName: createTextSchema(t, { maxLength: MAX_DISPLAY_NAME_LENGTH }),

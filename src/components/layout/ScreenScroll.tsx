@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { sizes } from '@/config/theme';
@@ -13,6 +13,7 @@ const FOCUSED_FIELD_CLEARANCE = sizes.footer + 60;
 
 interface ScreenScrollProps {
   onRefresh?: () => Promise<unknown>;
+  onScroll?: ScrollViewProps['onScroll'];
   /** Replaces the default gutter and gap. */
   className?: string;
   ref?: Ref<KeyboardAwareScrollViewRef>;
@@ -22,6 +23,7 @@ interface ScreenScrollProps {
 /** The scrolling body of a Screen. It keeps the focused field above the keyboard and the Footer. */
 export function ScreenScroll({
   onRefresh,
+  onScroll,
   className = 'gap-3.5 px-5 pt-1',
   ref,
   children,
@@ -31,6 +33,7 @@ export function ScreenScroll({
   return (
     <KeyboardAwareScrollView
       ref={ref}
+      onScroll={onScroll}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

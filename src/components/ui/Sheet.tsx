@@ -1,6 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { durationsMs } from '@/config/theme';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { SheetPortal } from './SheetHost';
 import { Text } from './Text';
@@ -61,14 +62,7 @@ function SheetPanel({ title, subtitle, onClose, action, footer, height = 'fit', 
     });
   const heightStyle = height === 'full' ? styles.full : styles.fit;
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <View className="absolute inset-0" aria-modal onAccessibilityEscape={onClose}>

@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
+import { getGreetingName } from '@/domain/profile';
 import { useAccount } from '@/hooks/useAccount';
 import { useUser } from '@/hooks/useUser';
 
@@ -20,7 +21,7 @@ export default function HomeScreen() {
     <Screen header={<HomeHeader />}>
       <ScreenScroll onRefresh={refresh} className="gap-3 px-5 pt-1">
         <Text role="heading" variant="display">
-          {t('home.greeting', { name: displayName })}
+          {t('home.greeting', { name: displayName && getGreetingName(displayName) })}
         </Text>
         <RoleTiles />
         <EstimatorHero />

@@ -23,6 +23,7 @@ export default function MaterialScreen() {
 
   return (
     <HeroScreen
+      title={material.name}
       hero={
         <Picture
           source={material.imageUrl}
