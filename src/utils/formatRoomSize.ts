@@ -1,0 +1,22 @@
+import i18next from 'i18next';
+
+import { convertToFeetAndInches, type LengthUnit, type RoomSize } from '@/domain/roomSize';
+
+import { formatNumber } from './formatNumber';
+
+export type FloorOrRoomSize = Omit<RoomSize, 'heightM'> & Partial<RoomSize>;
+
+/** `10 ft 7 in`, or `12 ft`. */
+export function formatFeetAndInches(valueM: number): string {
+  const { feet, inches } = convertToFeetAndInches(valueM);
+  const feetText = `${feet} ${i18next.t('estimates.units.feet')}`;
+  return inches === 0 ? feetText : `${feetText} ${inches} ${i18next.t('estimates.units.inches')}`;
+}
+
+/** `4 × 3 m` or `10 ft 7 in × 12 ft`; with `heightM`, the height comes third. */
+export function formatRoomSize({ lengthM, widthM, heightM }: FloorOrRoomSize, unit: LengthUnit): string {
+  const valuesM = heightM === undefined ? [lengthM, widthM] : [lengthM, widthM, heightM];
+  if (unit === 'feet') return valuesM.map(formatFeetAndInches).join(' × ');
+  const metresText = valuesM.map((valueM) => formatNumber(valueM, 2)).join(' × ');
+  return `${metresText} ${i18next.t('estimates.units.metres')}`;
+}
