@@ -3,12 +3,10 @@
 import socket
 import subprocess
 import sys
-from contextlib import ExitStack, contextmanager
+from contextlib import ExitStack, closing, contextmanager
 from datetime import timedelta
-from queue import Queue
 
 import pytest
-import socketio
 from sqlalchemy import text, update
 
 from aangan.accounts.models import AuthSession
@@ -16,13 +14,13 @@ from aangan.clock import get_current_time
 from aangan.database import db
 from aangan.live.publishing import publish_quote_change
 from aangan.settings import SERVER_DIRECTORY
+from tests.live.socket_client import SocketClient
 from tests.production_environment import build_production_environment
 from tests.quotes.factories import QUOTE, build_quote_request
 from tests.support import create_client
 
-TIMEOUT_SECONDS = 60
-CHANGE = ("resourceChanged", {"resource": "quotes"})
-DISCONNECTION = ("disconnect", "server disconnect")
+CHANGE = ["resourceChanged", {"resource": "quotes"}]
+DISCONNECTION = ["disconnect"]
 
 
 @contextmanager
@@ -36,112 +34,105 @@ def run_live_process(environment):
             pass_fds=[listener.fileno()],
         ) as process:
             try:
-                yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+                yield listener.getsockname()[1]
             finally:
                 process.terminate()
 
 
 @pytest.fixture(scope="module")
-def live_urls(database_url, tmp_path_factory):
+def live_ports(database_url, tmp_path_factory):
     environment = build_production_environment(database_url, tmp_path_factory.mktemp("media"))
-    with run_live_process(environment) as first_url, run_live_process(environment) as second_url:
-        yield first_url, second_url
+    with run_live_process(environment) as first_port, run_live_process(environment) as second_port:
+        yield first_port, second_port
 
 
 @pytest.fixture
-def connect_socket(live_urls):
-    """Returns a function that opens a socket and returns the queue of its events."""
+def connect_socket(live_ports):
     with ExitStack() as stack:
 
         def connect(auth, process_index=0):
-            events = Queue()
-            socket_client = socketio.Client(
-                reconnection=False, handle_sigint=False, request_timeout=TIMEOUT_SECONDS
-            )
-            socket_client.on("*", lambda *event: events.put(event))
-            socket_client.on("disconnect", lambda reason: events.put(("disconnect", reason)))
-            stack.callback(socket_client.disconnect)
-            socket_client.connect(
-                live_urls[process_index],
-                auth=auth,
-                transports=["websocket"],
-                wait_timeout=TIMEOUT_SECONDS,
-            )
-            return events
+            socket_client = stack.enter_context(closing(SocketClient(live_ports[process_index])))
+            socket_client.authenticate(auth)
+            return socket_client
 
         yield connect
-
-
-def receive_event(events):
-    return events.get(timeout=TIMEOUT_SECONDS)
 
 
 def test_reply_reaches_homeowner_on_both_processes(
     connect_socket, client, vendor_client, quote_request
 ):
-    queues = [connect_socket({"token": client.token}, index) for index in (0, 1)]
+    connections = [connect_socket({"token": client.token}, index) for index in (0, 1)]
     vendor_client.patch(f"/quotes/{quote_request.id}", json=QUOTE)
-    assert [receive_event(events) for events in queues] == [CHANGE, CHANGE]
+    assert [connection.receive_event() for connection in connections] == [CHANGE, CHANGE]
 
 
 def test_new_request_reaches_the_vendor(connect_socket, client, vendor, vendor_client):
-    events = connect_socket({"token": vendor_client.token})
+    connection = connect_socket({"token": vendor_client.token})
     client.post("/quotes", json=build_quote_request(vendor))
-    assert receive_event(events) == CHANGE
+    assert connection.receive_event() == CHANGE
 
 
 def test_another_user_receives_no_event(connect_socket, client, other_client, vendor):
-    own_events = connect_socket({"token": client.token})
-    other_events = connect_socket({"token": other_client.token})
+    own_connection = connect_socket({"token": client.token})
+    other_connection = connect_socket({"token": other_client.token})
     client.post("/quotes", json=build_quote_request(vendor))
-    assert receive_event(own_events) == CHANGE
+    assert own_connection.receive_event() == CHANGE
 
     # A socket's packets are ordered, so a leaked event would precede this disconnection.
     other_client.post("/auth/signout")
-    assert receive_event(other_events) == DISCONNECTION
+    assert other_connection.receive_event() == DISCONNECTION
 
 
 def test_rolled_back_change_emits_no_event(connect_socket, client, user):
-    events = connect_socket({"token": client.token})
+    connection = connect_socket({"token": client.token})
     publish_quote_change([user.id])
     db.session.rollback()
     client.post("/auth/signout")
-    assert receive_event(events) == DISCONNECTION
+    assert connection.receive_event() == DISCONNECTION
 
 
 def test_signed_out_session_loses_its_socket_and_other_sessions_keep_theirs(
     connect_socket, client, user, vendor_client, quote_request
 ):
-    revoked_events = connect_socket({"token": client.token})
-    valid_events = connect_socket({"token": create_client(user).token})
+    revoked_connection = connect_socket({"token": client.token})
+    valid_connection = connect_socket({"token": create_client(user).token})
     client.post("/auth/signout")
     vendor_client.patch(f"/quotes/{quote_request.id}", json=QUOTE)
-    assert (receive_event(revoked_events), receive_event(valid_events)) == (DISCONNECTION, CHANGE)
+    assert (revoked_connection.receive_event(), valid_connection.receive_event()) == (
+        DISCONNECTION,
+        CHANGE,
+    )
+
+
+def test_deleted_account_loses_its_socket(connect_socket, client):
+    connection = connect_socket({"token": client.token})
+    client.delete("/me")
+    assert connection.receive_event() == DISCONNECTION
 
 
 def test_expired_session_loses_its_socket(connect_socket, client):
-    events = connect_socket({"token": client.token})
+    connection = connect_socket({"token": client.token})
     db.session.execute(update(AuthSession).values(expires_at=get_current_time() - timedelta(1)))
     db.session.commit()
-    assert receive_event(events) == DISCONNECTION
+    assert connection.receive_event() == DISCONNECTION
 
 
 @pytest.mark.parametrize("auth", [None, "token", {"token": 7}, {"token": "not.a.token"}])
 def test_connection_without_valid_token_is_refused(app, connect_socket, auth):
-    with pytest.raises(socketio.exceptions.ConnectionError, match="namespaces failed"):
+    with pytest.raises(ConnectionRefusedError, match="unauthorized"):
         connect_socket(auth)
 
 
 def test_clients_refetch_and_events_resume_after_listener_connection_is_lost(
     connect_socket, client, vendor_client, quote_request
 ):
-    events = connect_socket({"token": client.token})
+    connection = connect_socket({"token": client.token})
     db.session.execute(
         text(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
             "WHERE datname = current_database() AND query LIKE 'LISTEN %'"
         )
     )
-    assert receive_event(events) == CHANGE
+    assert connection.receive_event() == CHANGE
     vendor_client.patch(f"/quotes/{quote_request.id}", json=QUOTE)
-    assert receive_event(events) == CHANGE
+    assert connection.receive_event() == CHANGE

@@ -1,8 +1,11 @@
+from functools import partial
+
 from aangan.database import db
 from aangan.notifications.delivery import deliver_due_notifications
 from aangan.quotes.service import decline_open_requests, withdraw_user_requests
 from tests.factories import create_user
 from tests.quotes.factories import QUOTE, build_quote_request, create_quote_request, create_vendor
+from tests.support import run_concurrently
 
 
 def test_decline_open_requests_affects_only_open_requests_of_that_vendor(client, user, vendor):
@@ -24,6 +27,19 @@ def test_decline_open_requests_mails_each_homeowner(vendor, mailer):
     deliver_due_notifications()
     recipients = sorted(message.recipient for message in mailer.messages)
     assert recipients == sorted(homeowner.email for homeowner in homeowners)
+
+
+def test_request_racing_an_unlinking_never_stays_open(client, curator_client):
+    for _ in range(10):
+        vendor = create_vendor()
+        _, unlink_response = run_concurrently(
+            [
+                partial(client.post, "/quotes", json=build_quote_request(vendor)),
+                partial(curator_client.delete, f"/admin/vendors/{vendor.id}/owner"),
+            ]
+        )
+        assert unlink_response.status_code == 200
+    assert {item["status"] for item in client.get("/quotes").json["items"]} <= {"declined"}
 
 
 def test_relinking_ends_previous_owners_access(vendor_client, vendor, quote_request):
