@@ -10,6 +10,7 @@ import { APP_API_REQUESTS } from './support/environment';
 import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 const SAMPLE_REPLY = /^This is a sample reply/;
+const HAVE_ENOUGH_DATA = 4;
 
 const getPhotoWidth = (page) =>
   page
@@ -124,6 +125,7 @@ test('sends a camera photo that a second device can view', async ({ page, second
 
   await getButton(page, 'Add a photo').click();
   await getButton(page, 'Take a photo').click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
   await getButton(page, 'Capture').click();
   await getButton(page, 'Remove photo').waitFor();
   await getButton(page, 'Send').click();

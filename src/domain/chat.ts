@@ -16,7 +16,7 @@ export interface ChatMessage extends Message {
   isLocal?: boolean;
 }
 
-export interface ConversationSummary extends Pick<Conversation, 'id' | 'title' | 'preview' | 'updatedAt'> {
+export interface ConversationSummary extends Omit<Conversation, 'createdAt'> {
   hasFailedMessage: boolean;
 }
 
@@ -49,7 +49,13 @@ export function mergeConversations(stored: Conversation[], outbox: ChatMessage[]
   for (const { conversationId, text, createdAt } of outbox) {
     if (knownIds.has(conversationId)) continue;
     knownIds.add(conversationId);
-    local.unshift({ id: conversationId, title: text, preview: null, updatedAt: createdAt });
+    local.unshift({
+      id: conversationId,
+      title: text,
+      preview: null,
+      coverItemId: null,
+      updatedAt: createdAt,
+    });
   }
   return [...local, ...stored].map((conversation) => ({
     ...conversation,

@@ -71,7 +71,7 @@ def build_material_entry(
         name=material.name,
         facts=", ".join(facts),
         description=material.description,
-        name_tokens=collect_tokens(material.name, *material.aliases),
+        name_token_sets=[collect_tokens(name) for name in (material.name, *material.aliases)],
         topic_tokens=collect_tokens(*topic_words),
         fit_penalty=fit_penalty,
         conventional=material.conventional,
@@ -99,7 +99,9 @@ def build_plant_entry(plant: PlantSchema, household: Household) -> CatalogEntry:
         name=plant.name,
         facts=", ".join(facts),
         description=plant.description,
-        name_tokens=collect_tokens(plant.name, plant.botanical_name, *plant.aliases),
+        name_token_sets=[
+            collect_tokens(name) for name in (plant.name, plant.botanical_name, *plant.aliases)
+        ],
         topic_tokens=collect_tokens(*topic_words),
         fit_penalty=fit_penalty,
     )

@@ -99,6 +99,8 @@ def _store_reply(
     if not _end_attempt(message, MessageStatus.SENT):
         return None
     db.session.refresh(conversation)
+    if item_refs and conversation.cover_item_id is None:
+        conversation.cover_item_id = item_refs[0]
     reply = Message(
         conversation_id=conversation.id,
         role=MessageRole.ASSISTANT,

@@ -35,6 +35,8 @@ class Conversation(Base):
     title: Mapped[str] = mapped_column(default="")
     # The start of the latest message. NULL while the conversation has no message.
     preview: Mapped[str | None]
+    # The first material or plant that a reply names.
+    cover_item_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

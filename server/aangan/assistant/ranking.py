@@ -6,9 +6,9 @@ from uuid import UUID
 
 from aangan.assistant.tokens import split_tokens
 
-# Function words that occur in aliases, such as "mother-in-law's tongue" and "mitti ki eent".
-STOP_TOKENS = frozenset(split_tokens("a and in ka ki no of one s the"))
-NAME_MATCH_WEIGHT = 2
+# Words that identify no item alone, as in "mother-in-law's tongue" and "Low-VOC emulsion".
+STOP_TOKENS = frozenset(split_tokens("a and in ka ki low no of one s the"))
+FULL_NAME_WEIGHT = 5
 
 
 @dataclass(frozen=True)
@@ -19,7 +19,8 @@ class CatalogEntry:
     name: str
     facts: str
     description: str
-    name_tokens: frozenset[str]
+    #: One set for the name, and one for each alias.
+    name_token_sets: Sequence[frozenset[str]]
     topic_tokens: frozenset[str]
     #: 0 when the item suits the user's climate, budget and pets; higher is a worse fit.
     fit_penalty: int
@@ -36,7 +37,7 @@ def rank_entries(
 
     A conventional material is omitted unless the user asks about it.
     """
-    question_tokens = frozenset(split_tokens(question)) - STOP_TOKENS
+    question_tokens = frozenset(split_tokens(question))
     candidates = [
         entry
         for entry in entries
@@ -58,10 +59,14 @@ def rank_entries(
 
 
 def calculate_relevance(entry: CatalogEntry, question_tokens: frozenset[str]) -> int:
+    specific_names = [name for name in entry.name_token_sets if name - entry.topic_tokens]
+    is_named = any(name <= question_tokens for name in specific_names)
     topic_match_count = len(entry.topic_tokens & question_tokens)
-    return NAME_MATCH_WEIGHT * count_name_matches(entry, question_tokens) + topic_match_count
+    partial_match_count = count_name_matches(entry, question_tokens)
+    return FULL_NAME_WEIGHT * is_named + partial_match_count + topic_match_count
 
 
 def count_name_matches(entry: CatalogEntry, question_tokens: frozenset[str]) -> int:
     # Topic words are excluded, so that "plant" does not favour "Snake plant" over "Areca palm".
-    return len((entry.name_tokens - entry.topic_tokens) & question_tokens)
+    name_tokens = frozenset[str]().union(*entry.name_token_sets) - entry.topic_tokens - STOP_TOKENS
+    return len(name_tokens & question_tokens)

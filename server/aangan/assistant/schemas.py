@@ -20,6 +20,7 @@ class ConversationSchema(ResponseSchema):
     id: UUID
     title: str
     preview: str | None
+    cover_item_id: UUID | None
     created_at: Timestamp
     updated_at: Timestamp
 

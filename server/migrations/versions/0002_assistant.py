@@ -24,6 +24,7 @@ def upgrade():
         create_parent_column("user_id", "users.id"),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("preview", sa.Text()),
+        sa.Column("cover_item_id", sa.Uuid()),
         sa.Column("created_at", TIMESTAMP, nullable=False),
         sa.Column("updated_at", TIMESTAMP, nullable=False),
         sa.Index(None, "user_id", "updated_at", "id"),

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.assistant.support import build_message, create_conversation, list_messages, send_message
+from tests.factories import create_material
 from tests.support import record_statements, upload_image
 
 
@@ -61,6 +62,16 @@ def test_preview_is_latest_reply_without_markup(client, conversation_id, assista
     send_message(client, conversation_id)
 
     assert list_conversations(client)[0]["preview"] == "Try: Kota stone"
+
+
+def test_cover_is_first_item_that_a_reply_names(client, conversation_id, assistant_model):
+    material = create_material(name="Kota stone")
+    create_material(name="Linoleum")
+    for reply in ("Which room?", "Kota stone, or linoleum.", "Linoleum."):
+        assistant_model.reply = reply
+        send_message(client, conversation_id)
+
+    assert list_conversations(client)[0]["coverItemId"] == str(material.id)
 
 
 def test_history_pages_newest_first_without_gaps(client, conversation_id):

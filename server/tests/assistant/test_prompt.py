@@ -11,7 +11,7 @@ from aangan.enums import BudgetBand, ClimateZone
 from dev.fake_model import parse_catalog_names
 
 ENTRIES = [
-    CatalogEntry(uuid4(), f"Item {index}", "fact, " * 12, "", frozenset(), frozenset(), 0)
+    CatalogEntry(uuid4(), f"Item {index}", "fact, " * 12, "", [], frozenset(), 0)
     for index in range(500)
 ]
 HISTORY = [Exchange(f"Question {index}", "word " * 100) for index in range(40)]

@@ -22,6 +22,7 @@ def rank_items(question, household=HOUSEHOLD, **options):
         ("Is KOTA good in a kitchen?", "kota-stone"),
         ("How long does safedi last?", "limewash"),
         ("My pothos has yellow leaves", "money-plant"),
+        ("Is tulsi a safe plant for my cat?", "tulsi"),
     ],
 )
 def test_item_named_by_name_or_alias_ranks_in_top_two(question, expected_slug):
@@ -41,7 +42,9 @@ def test_household_with_pets_ranks_safe_plants_first():
 
 @pytest.mark.parametrize("climate_zone", ClimateZone)
 def test_fit_orders_equally_relevant_items(climate_zone):
-    materials = rank_items("Which flooring?", replace(HOUSEHOLD, climate_zone=climate_zone))[:2]
+    materials = rank_items(
+        "Which low-carbon floor fits my budget?", replace(HOUSEHOLD, climate_zone=climate_zone)
+    )[:2]
 
     assert all(material.category == "flooring" for material in materials)
     assert all(climate_zone in material.climates for material in materials)

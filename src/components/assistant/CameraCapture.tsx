@@ -20,7 +20,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
 
-  function reportFailure() {
+  function handleMountError() {
     showErrorToast(t('assistant.camera.failed'));
     onClose();
   }
@@ -28,8 +28,13 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
   async function capturePhoto() {
     setIsReady(false);
     playSelectionHaptic();
-    const picture = await cameraRef.current?.takePictureAsync();
-    if (picture) onCapture(picture.uri);
+    try {
+      const picture = await cameraRef.current?.takePictureAsync();
+      if (picture) onCapture(picture.uri);
+    } catch {
+      showErrorToast(t('assistant.camera.captureFailed'));
+      setIsReady(true);
+    }
   }
 
   return (
@@ -39,7 +44,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
           ref={cameraRef}
           facing="back"
           onCameraReady={() => setIsReady(true)}
-          onMountError={reportFailure}
+          onMountError={handleMountError}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -51,7 +56,7 @@ export function CameraCapture({ onCapture, onClose }: CameraCaptureProps) {
           role="button"
           aria-label={t('assistant.camera.shutter')}
           disabled={!isReady}
-          onPress={() => void capturePhoto().catch(reportFailure)}
+          onPress={capturePhoto}
           className="h-[74px] w-[74px] rounded-full border-4 border-inverse p-1 active:opacity-60"
         >
           <View className={isReady ? 'flex-1 rounded-full bg-card' : 'flex-1 rounded-full bg-muted'} />

@@ -17,7 +17,8 @@ export function ChatMenu({ conversationId, title }: { conversationId: string; ti
       <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setOpenSheet('menu')} />
       {openSheet === 'menu' && (
         <ActionSheet
-          title={title}
+          title={t('assistant.title')}
+          subtitle={title}
           actions={[
             { label: t('assistant.newChat'), icon: 'add', onPress: () => router.replace('/assistant/new') },
             {

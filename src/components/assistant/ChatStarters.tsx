@@ -13,6 +13,8 @@ import type { CatalogItem } from '@/hooks/useCatalogItems';
 import { useChatDraft } from '@/hooks/useChatStore';
 import { useUser } from '@/hooks/useUser';
 
+import { ItemPicture } from './ItemPicture';
+
 interface ChatStartersProps {
   draftKey: string;
   focusItem: CatalogItem | undefined;
@@ -38,7 +40,8 @@ export function ChatStarters({ draftKey, focusItem, canSend, onAddPhoto, onSend 
       showsVerticalScrollIndicator={false}
       contentContainerClassName="gap-3.5 px-5 pb-5 pt-1"
     >
-      {focusItem ? <FocusItemCard item={focusItem} /> : <RoomPhotoCard onPress={onAddPhoto} />}
+      {focusItem && <FocusItemCard item={focusItem} />}
+      {!focusItem && draft.photoUri === null && <RoomPhotoCard onPress={onAddPhoto} />}
       <ListGroup title={t('assistant.starters.title')}>
         {starters.map(({ icon, question }) => (
           <ListRow key={question} icon={icon} label={question} onPress={() => selectStarter(question)} />
@@ -99,11 +102,7 @@ function FocusItemCard({ item }: { item: CatalogItem }) {
   const { t } = useTranslation();
   return (
     <Card className="flex-row items-center gap-3 p-[5px] pr-3">
-      <Picture
-        source={item.thumbnailUrl}
-        fit={item.itemType === 'plant' ? 'cutout' : 'cover'}
-        className="h-[88px] w-[88px] rounded-[15px]"
-      />
+      <ItemPicture item={item} className="h-[88px] w-[88px] rounded-[15px]" />
       <View className="flex-1 gap-1">
         <Text variant="overline" tone="muted">
           {t('assistant.askingAbout')}

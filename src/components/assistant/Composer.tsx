@@ -65,14 +65,14 @@ export function Composer({ draftKey, attachment, canSend, onSend, onViewPhoto }:
           busy={attachment.isCompressing}
           onPress={attachment.open}
         />
-        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-4">
+        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-4 py-2.5">
           <TextInput
             multiline
             aria-label={t('assistant.messageLabel')}
             placeholder={t('assistant.placeholder')}
             value={draft.text}
             onChangeText={(text) => updateDraft({ text })}
-            className="max-h-32 py-2.5 web:outline-none web:[field-sizing:content]"
+            className="max-h-28 py-0 web:outline-none web:[field-sizing:content]"
           />
         </View>
         <IconButton

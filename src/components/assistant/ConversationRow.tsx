@@ -4,11 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PressableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
+import { roomPictures } from '@/config/pictures';
 import type { ConversationSummary } from '@/domain/chat';
+import { useCatalogItems } from '@/hooks/useCatalogItems';
 import { formatRelativeDay } from '@/utils/formatDate';
+
+import { ItemPicture } from './ItemPicture';
+
+const COVER_CLASSES = 'h-[88px] w-[88px] rounded-[15px]';
 
 interface ConversationRowProps {
   conversation: ConversationSummary;
@@ -20,7 +26,8 @@ export const ConversationRow = memo(function ConversationRow({
   onDelete,
 }: ConversationRowProps) {
   const { t } = useTranslation();
-  const { id, preview, updatedAt, hasFailedMessage } = conversation;
+  const { id, preview, coverItemId, updatedAt, hasFailedMessage } = conversation;
+  const [coverItem] = useCatalogItems(coverItemId ? [coverItemId] : []);
   const title = conversation.title || t('assistant.photo.label');
   const status = hasFailedMessage ? t('assistant.notSent') : formatRelativeDay(updatedAt);
 
@@ -29,12 +36,14 @@ export const ConversationRow = memo(function ConversationRow({
       <PressableCard
         aria-label={`${title}, ${status}`}
         onPress={() => router.push(`/assistant/${id}`)}
-        className="flex-row items-center gap-3 py-3 pl-3 pr-12"
+        className="flex-row items-center gap-3 p-[5px] pr-11"
       >
-        <View className="h-12 w-11 items-center justify-center rounded-b-[10px] rounded-t-[22px] bg-tint pt-1">
-          <Icon name="sparkles" color="primary" />
-        </View>
-        <View className="flex-1 gap-0.5">
+        {coverItem ? (
+          <ItemPicture item={coverItem} className={COVER_CLASSES} />
+        ) : (
+          <Picture source={roomPictures.living} fit="room" className={COVER_CLASSES} />
+        )}
+        <View className="flex-1 gap-0.5 py-1">
           <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
@@ -48,7 +57,7 @@ export const ConversationRow = memo(function ConversationRow({
           </Text>
         </View>
       </PressableCard>
-      <View className="absolute right-1">
+      <View className="absolute right-0.5">
         <IconButton
           icon="trash-outline"
           variant="plain"

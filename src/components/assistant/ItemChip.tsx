@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Picture } from '@/components/ui/Picture';
 import { Text } from '@/components/ui/Text';
 import type { CatalogItem } from '@/hooks/useCatalogItems';
 import { useUser } from '@/hooks/useUser';
+
+import { ItemPicture } from './ItemPicture';
 
 export function ItemChip({ item }: { item: CatalogItem }) {
   const { t } = useTranslation();
@@ -26,11 +27,7 @@ export function ItemChip({ item }: { item: CatalogItem }) {
       className="max-w-full py-[3px] active:opacity-70"
     >
       <View className="min-h-[38px] flex-row items-center gap-2 rounded-full border border-ink/15 bg-card py-0.5 pl-1 pr-3.5">
-        <Picture
-          source={item.thumbnailUrl}
-          fit={isPlant ? 'cutout' : 'cover'}
-          className="h-[30px] w-[30px] rounded-full"
-        />
+        <ItemPicture item={item} className="h-[30px] w-[30px] rounded-full" />
         <View className="shrink">
           <Text variant="label" weight="medium">
             {item.name}
