@@ -43,7 +43,7 @@ export function useEntrySummaries(section: Section): SummarizedList {
     case 'materials':
       return summarizeList(materials, (material) => summarizeMaterial(t, material));
     case 'plants':
-      return summarizeList(plants, (plant) => summarizePlant(t, plant));
+      return summarizeList(plants, summarizePlant);
     case 'vendors':
       return summarizeList(vendors, (vendor) => summarizeVendor(t, vendor));
     case 'styles':

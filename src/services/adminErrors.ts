@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import englishStrings from '@/i18n/en/admin.json';
 
@@ -15,7 +15,7 @@ export function translateServerMessage(message: string): string {
   const key = Object.keys(englishStrings.serverErrors)
     .filter(isServerErrorKey)
     .find((candidate) => englishStrings.serverErrors[candidate] === message);
-  return key ? i18next.t(`admin.serverErrors.${key}`) : message;
+  return key ? t(`admin.serverErrors.${key}`) : message;
 }
 
 export function getFieldErrors(error: unknown): { name: string; message: string }[] {

@@ -43,13 +43,8 @@ export function summarizeMaterial(t: TFunction, material: Material): EntrySummar
   );
 }
 
-export function summarizePlant(t: TFunction, plant: Plant): EntrySummary {
-  return summarizeEntry(
-    plant,
-    plant.name,
-    [plant.botanicalName, t(`enums.care.${plant.care}`)],
-    plant.aliases,
-  );
+export function summarizePlant(plant: Plant): EntrySummary {
+  return summarizeEntry(plant, plant.name, [plant.botanicalName], plant.aliases);
 }
 
 export function summarizeVendor(t: TFunction, vendor: AdminVendor): EntrySummary {

@@ -16,13 +16,16 @@ import { type FieldBinding, useField } from './useField';
 
 interface ImageFieldProps extends Pick<ComponentProps<typeof Picture>, 'fit'> {
   /** Shown while there is no image. */
-  hint?: string;
+  hint: string;
+  /** The saved entry, whose cached thumbnail shows while its image loads. */
+  entry: { imageUrl: string | null; thumbnailUrl: string | null } | undefined;
 }
 
 /** The value is a media URL, or the local URI of a chosen image that the form's save uploads. */
 export function ImageField<Values extends FieldValues, Write>({
   fit,
   hint,
+  entry,
   ...binding
 }: ImageFieldProps & FieldBinding<Values, Write, string | null>) {
   const { t } = useTranslation();
@@ -48,8 +51,14 @@ export function ImageField<Values extends FieldValues, Write>({
     <FieldAnchor name={binding.name}>
       <View className="gap-1.5">
         {value ? (
-          <View>
-            <Picture source={value} fit={fit} label={t('admin.image.label')} className="h-40 rounded-card" />
+          <View className="h-40 overflow-hidden rounded-card bg-fill">
+            <Picture
+              source={value}
+              placeholderUrl={value === entry?.imageUrl ? entry.thumbnailUrl : null}
+              fit={fit}
+              label={t('admin.image.label')}
+              className={fit === 'cutout' ? 'my-2 w-[45%] flex-1' : 'flex-1'}
+            />
             <View className="absolute right-2 top-2">
               <IconButton
                 icon="trash-outline"
@@ -62,11 +71,9 @@ export function ImageField<Values extends FieldValues, Write>({
         ) : (
           <View className="min-h-40 items-center justify-center gap-2.5 rounded-card border border-dashed border-ink/25 bg-card px-6 py-4">
             {pickButton}
-            {hint ? (
-              <Text variant="caption" tone="muted" className="text-center">
-                {hint}
-              </Text>
-            ) : null}
+            <Text variant="caption" tone="muted" className="text-center">
+              {hint}
+            </Text>
           </View>
         )}
         {errorMessage ? <FieldError message={errorMessage} /> : null}

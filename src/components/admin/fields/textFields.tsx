@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextEntryField, type TextEntryFieldProps } from './TextEntryField';
 import type { FieldBinding } from './useField';
 
+const DESCRIPTION_STYLE = { minHeight: 184 };
+
 export function NameField<Values extends FieldValues, Write>(props: FieldBinding<Values, Write, string>) {
   const { t } = useTranslation();
   return <TextEntryField label={t('common.name')} autoCorrect={false} {...props} />;
@@ -14,7 +16,9 @@ export function DescriptionField<Values extends FieldValues, Write>(
   props: FieldBinding<Values, Write, string>,
 ) {
   const { t } = useTranslation();
-  return <TextEntryField label={t('admin.fields.description')} multiline numberOfLines={7} {...props} />;
+  return (
+    <TextEntryField label={t('admin.fields.description')} multiline style={DESCRIPTION_STYLE} {...props} />
+  );
 }
 
 export function AliasesField<Values extends FieldValues, Write>(props: FieldBinding<Values, Write, string>) {

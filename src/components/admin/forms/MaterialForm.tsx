@@ -26,7 +26,7 @@ export function MaterialForm({ entry }: { entry: Material | undefined }) {
 
   return (
     <EntryForm section="materials" entry={entry} form={form}>
-      <ImageField control={control} name="imageUrl" hint={t('admin.material.imageHint')} />
+      <ImageField control={control} name="imageUrl" entry={entry} hint={t('admin.material.imageHint')} />
       <NameField control={control} name="name" />
       <FieldRow>
         <SelectField

@@ -21,7 +21,13 @@ export function PlantForm({ entry }: { entry: Plant | undefined }) {
 
   return (
     <EntryForm section="plants" entry={entry} form={form}>
-      <ImageField control={control} name="imageUrl" fit="cutout" hint={t('admin.plant.imageHint')} />
+      <ImageField
+        control={control}
+        name="imageUrl"
+        entry={entry}
+        fit="cutout"
+        hint={t('admin.plant.imageHint')}
+      />
       <NameField control={control} name="name" />
       <TextEntryField
         control={control}

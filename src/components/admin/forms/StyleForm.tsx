@@ -17,7 +17,13 @@ export function StyleForm({ entry }: { entry: Style | undefined }) {
 
   return (
     <EntryForm section="styles" entry={entry} form={form}>
-      <ImageField control={control} name="imageUrl" fit="room" hint={t('admin.style.imageHint')} />
+      <ImageField
+        control={control}
+        name="imageUrl"
+        entry={entry}
+        fit="room"
+        hint={t('admin.style.imageHint')}
+      />
       <NameField control={control} name="name" />
       <DescriptionField control={control} name="description" />
       <PaletteField control={control} name="palette" />

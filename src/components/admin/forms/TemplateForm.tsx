@@ -34,7 +34,13 @@ export function TemplateForm({ entry }: { entry: Template | undefined }) {
 
   return (
     <EntryForm section="templates" entry={entry} form={form}>
-      <ImageField control={control} name="imageUrl" fit="room" hint={t('admin.template.imageHint')} />
+      <ImageField
+        control={control}
+        name="imageUrl"
+        entry={entry}
+        fit="room"
+        hint={t('admin.template.imageHint')}
+      />
       <SelectField
         control={control}
         name="styleId"
@@ -61,7 +67,7 @@ export function TemplateForm({ entry }: { entry: Template | undefined }) {
         name="plantIds"
         section="plants"
         items={plants.data}
-        summarize={(plant) => summarizePlant(t, plant)}
+        summarize={summarizePlant}
       />
     </EntryForm>
   );

@@ -21,7 +21,7 @@ export function VendorForm({ entry }: { entry: AdminVendor | undefined }) {
 
   return (
     <EntryForm section="vendors" entry={entry} form={form}>
-      <ImageField control={control} name="imageUrl" hint={t('admin.vendor.imageHint')} />
+      <ImageField control={control} name="imageUrl" entry={entry} hint={t('admin.vendor.imageHint')} />
       <NameField control={control} name="name" />
       <CityField control={control} name="city" />
       <TextEntryField

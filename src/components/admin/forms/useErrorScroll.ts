@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-const MARGIN_ABOVE_FIELD = 12;
+const MARGIN_ABOVE_FIELD = 6;
 
 function measureTop(view: View, ancestor: View): Promise<number> {
   return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));

@@ -20,6 +20,8 @@ export function EntryRowSkeleton() {
 export function EntryListSkeleton() {
   return (
     <Skeleton>
+      <SkeletonBlock className="h-[46px] rounded-field" />
+      <SkeletonBlock className="h-11 rounded-field" />
       <ListGroup>
         {Array.from({ length: ROW_COUNT }, (_, index) => (
           <EntryRowSkeleton key={index} />
