@@ -47,3 +47,7 @@ export function createQuoteRequest(homeowner, listing, fields = {}) {
     ...fields,
   });
 }
+
+export function sendQuote(vendor, requestId, replyAmountInr, replyNote = null) {
+  return vendor.call('PATCH', `/quotes/${requestId}`, { status: 'quoted', replyAmountInr, replyNote });
+}

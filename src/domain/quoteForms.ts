@@ -3,6 +3,7 @@ import { type InferType, object, string } from 'yup';
 
 import type { Estimate, Vendor } from '@/types/api';
 
+import { SURFACES } from './enums';
 import { parseRupees } from './numbers';
 import { parseMobileNumber } from './phoneNumber';
 import { TIMELINES } from './quotes';
@@ -63,9 +64,14 @@ export function createDeclineSchema(t: TFunction) {
 
 /** A description that names the estimate's materials in the vendor's categories. Empty when there are none. */
 export function draftDescription(t: TFunction, estimate: Estimate, vendor: Vendor): string {
-  const work = filterVendorLines(vendor, estimate.lines).map((line) =>
-    t(`quotes.form.draftLine.${line.surface}`, { materialName: line.materialName }),
-  );
+  const lines = filterVendorLines(vendor, estimate.lines);
+  const work = SURFACES.flatMap((surface) => {
+    const materialNames = lines.filter((line) => line.surface === surface).map((line) => line.materialName);
+    if (materialNames.length === 0) return [];
+    return t(`quotes.form.draftLine.${surface}`, {
+      materials: materialNames.join(t('quotes.form.draftAnd')),
+    });
+  });
   if (work.length === 0) return '';
   return t('quotes.form.draft', {
     roomName: t(`enums.roomName.${estimate.roomType}`),

@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { ApiError } from '@/services/apiError';
 import { selectPagedItems } from '@/services/pagedQuery';
 import {
   createInboxListQuery,
@@ -26,10 +27,17 @@ export function useQuoteRequest(id: string) {
 }
 
 export function useInboxRequests(vendorId: string, statuses: readonly QuoteStatus[]) {
-  return useInfiniteQuery({
-    ...createInboxListQuery(useAccount().api, vendorId, statuses),
+  const { api, queryClient } = useAccount();
+  const query = useInfiniteQuery({
+    ...createInboxListQuery(api, vendorId, statuses),
     select: selectPagedItems,
   });
+  // A 403 means that a curator has unlinked the listing, so the cached `vendorId` is out of date.
+  const isForbidden = query.error instanceof ApiError && query.error.status === 403;
+  useEffect(() => {
+    if (isForbidden) void queryClient.invalidateQueries({ queryKey: ['/me'] });
+  }, [isForbidden, queryClient]);
+  return query;
 }
 
 export function useInboxRequest(id: string) {

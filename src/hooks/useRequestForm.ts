@@ -67,7 +67,8 @@ export function useRequestForm(vendor: Vendor, initialEstimate: Estimate | undef
     control,
     formState,
     submitRequest,
-    isSent: creation.isSuccess,
+    /** The list can confirm a request whose response was lost. */
+    isSent: creation.isSuccess || Boolean(requests?.some(({ id }) => id === requestId)),
     /** An earlier request to this vendor, because of which the server will refuse this one. */
     openRequest: requests?.find(
       (request) => request.vendor.id === vendor.id && request.id !== requestId && isOpenRequest(request),

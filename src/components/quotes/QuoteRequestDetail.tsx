@@ -56,7 +56,9 @@ export function QuoteRequestDetail({ request, onRefresh }: QuoteRequestDetailPro
     >
       <ScreenScroll onRefresh={onRefresh}>
         <VendorIdentity vendor={vendor} />
-        {status !== 'quoted' && <Notice message={t(`quotes.detail.status.${status}`)} />}
+        {status !== 'quoted' && !request.declineReason && (
+          <Notice message={t(`quotes.detail.status.${status}`)} />
+        )}
         <ReplyPanel request={request} comparison={comparison} />
         {comparison && (
           <Text variant="caption" tone="muted" className="-mt-1.5 px-1">

@@ -7,10 +7,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { PartyListSkeleton } from '@/components/vendors/PartyListSkeleton';
 import { pictures } from '@/config/pictures';
-import { useAccount } from '@/hooks/useAccount';
 import { useQuoteRequests } from '@/hooks/useQuotes';
 import { useReadReplies } from '@/hooks/useReadReplies';
-import { invalidateQuotes } from '@/services/quotes';
 import type { QuoteRequest } from '@/types/api';
 
 import { QuoteRequestCard } from './QuoteRequestCard';
@@ -20,9 +18,8 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50 };
 
 export function QuoteRequestList() {
   const { t } = useTranslation();
-  const { queryClient } = useAccount();
   const query = useQuoteRequests();
-  const requests = query.data;
+  const { data: requests, refetch } = query;
   const [requestToWithdraw, setRequestToWithdraw] = useState<QuoteRequest | null>(null);
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([0]);
   const newReplyIds = useReadReplies(
@@ -32,7 +29,7 @@ export function QuoteRequestList() {
     ),
   );
   // A tab stays mounted, so with the socket down nothing else would refetch when the user returns to it.
-  useFocusEffect(useCallback(() => void invalidateQuotes(queryClient), [queryClient]));
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   if (!requests) return <QueryFallback query={query} skeleton={<PartyListSkeleton />} />;
   if (requests.length === 0) {

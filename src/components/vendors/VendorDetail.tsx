@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useQuoteRequests } from '@/hooks/useQuotes';
 import { useUser } from '@/hooks/useUser';
+import { dialPhoneNumber } from '@/services/phoneCalls';
 import type { Vendor } from '@/types/api';
 import { formatRelativeDay } from '@/utils/formatDate';
 
@@ -27,22 +28,21 @@ export function VendorDetail({ vendor, estimateId }: { vendor: Vendor; estimateI
   const canRequest = vendor.acceptsRequests && !isOwnListing;
   const latestRequest = useQuoteRequests().data?.find((request) => request.vendor.id === vendor.id);
 
-  const action = isOwnListing
-    ? { label: t('vendors.openInbox'), onPress: () => router.push('/inbox') }
-    : {
-        label: t('vendors.requestQuote'),
-        onPress: () => router.push({ pathname: '/quotes/new', params: { vendorId: vendor.id, estimateId } }),
-      };
+  const inboxAction = { label: t('vendors.openInbox'), onPress: () => router.push('/inbox') };
+  const requestAction = {
+    label: t('vendors.requestQuote'),
+    onPress: () => router.push({ pathname: '/quotes/new', params: { vendorId: vendor.id, estimateId } }),
+  };
+  const callAction = { label: t('vendors.callVendor'), onPress: () => dialPhoneNumber(vendor.phoneNumber) };
+  const homeownerAction = vendor.acceptsRequests ? requestAction : callAction;
 
   return (
     <HeroScreen
       hero={<VendorPictures vendor={vendor} fullSize className="h-[260px]" />}
       footer={
-        vendor.acceptsRequests && (
-          <Footer>
-            <Button {...action} className="flex-1" />
-          </Footer>
-        )
+        <Footer>
+          <Button {...(isOwnListing ? inboxAction : homeownerAction)} className="flex-1" />
+        </Footer>
       }
     >
       <View className="gap-1.5">
