@@ -26,6 +26,7 @@ from aangan.admin.schemas import (
 from aangan.api.conditional import ConditionalJson
 from aangan.api.errors import NotFoundError
 from aangan.api.operations import operation
+from aangan.catalog.items import load_materials
 from aangan.catalog.models import Material, Plant, Style
 from aangan.catalog.schemas import CitySchema, MaterialSchema, PlantSchema, StyleSchema
 from aangan.enums import Role
@@ -37,7 +38,9 @@ curator_operation = operation(role=Role.CURATOR)
 @blueprint.put("/materials/<uuid:id>")
 @curator_operation
 def put_material(id: UUID, body: MaterialWrite) -> MaterialSchema:
-    return MaterialSchema.model_validate(catalog.save_item(Material, id, body))
+    """A price change can also move other materials of the category to another `priceBand`."""
+    catalog.save_item(Material, id, body)
+    return next(material for material in load_materials() if material.id == id)
 
 
 @blueprint.put("/plants/<uuid:id>")

@@ -1,11 +1,11 @@
 """Converts materials and plants to the entries that ranking and prompts use."""
 
 from aangan.assistant.household import Household
-from aangan.assistant.listed_catalog import ListedCatalog
 from aangan.assistant.ranking import CatalogEntry
 from aangan.assistant.tokens import split_tokens
+from aangan.catalog.items import ListedCatalog
 from aangan.catalog.schemas import MaterialSchema, PlantSchema
-from aangan.enums import BudgetBand, MaterialCategory, PlantCare, PlantLight
+from aangan.enums import MaterialCategory, PlantCare, PlantLight
 
 # Words that a question uses for a property, in English, Hindi and romanized Hindi.
 MATERIAL_WORDS = "material मटीरियल"
@@ -36,17 +36,12 @@ MAX_LOW_CARBON_SCORE = 2
 
 def build_catalog_entries(catalog: ListedCatalog, household: Household) -> list[CatalogEntry]:
     return [
-        *(
-            build_material_entry(material, catalog.price_bands[material.id], household)
-            for material in catalog.materials
-        ),
+        *(build_material_entry(material, household) for material in catalog.materials),
         *(build_plant_entry(plant, household) for plant in catalog.plants),
     ]
 
 
-def build_material_entry(
-    material: MaterialSchema, price_band: BudgetBand, household: Household
-) -> CatalogEntry:
+def build_material_entry(material: MaterialSchema, household: Household) -> CatalogEntry:
     facts = [
         material.category.replace("_", " "),
         f"carbon {material.carbon_score}",
@@ -61,7 +56,7 @@ def build_material_entry(
     if not household.is_climate_suited(material):
         facts.append("unsuited to this climate")
         fit_penalty += UNSUITABLE_PENALTY
-    if not household.is_within_budget(price_band):
+    if not household.is_within_budget(material):
         facts.append("above budget")
         fit_penalty += 1
     if material.conventional:

@@ -4,10 +4,9 @@ from dataclasses import dataclass
 from typing import Self
 
 from aangan.accounts.models import User
+from aangan.catalog.price_bands import BUDGET_BAND_ORDER
 from aangan.catalog.schemas import MaterialSchema, PlantSchema
 from aangan.enums import BudgetBand, ClimateZone
-
-BUDGET_BAND_ORDER = list(BudgetBand)
 
 
 @dataclass(frozen=True)
@@ -25,9 +24,9 @@ class Household:
     def is_climate_suited(self, material: MaterialSchema) -> bool:
         return self.climate_zone is None or self.climate_zone in material.climates
 
-    def is_within_budget(self, price_band: BudgetBand) -> bool:
+    def is_within_budget(self, material: MaterialSchema) -> bool:
         budget_band = self.budget_band or BudgetBand.PREMIUM
-        return BUDGET_BAND_ORDER.index(price_band) <= BUDGET_BAND_ORDER.index(budget_band)
+        return BUDGET_BAND_ORDER.index(material.price_band) <= BUDGET_BAND_ORDER.index(budget_band)
 
     def is_safe(self, plant: PlantSchema) -> bool:
         return plant.pet_safe or not self.has_pets

@@ -15,11 +15,11 @@ from aangan.assistant.conversations import fail_expired_messages, get_conversati
 from aangan.assistant.excerpts import format_excerpt
 from aangan.assistant.household import Household
 from aangan.assistant.item_refs import find_item_refs
-from aangan.assistant.listed_catalog import load_listed_catalog
 from aangan.assistant.model import Prompt
 from aangan.assistant.model_calls import call_model, lock_model_calls, reserve_model_call
 from aangan.assistant.models import Conversation, Message, MessageRole, MessageStatus, ModelCallKind
 from aangan.assistant.schemas import MessageCreate
+from aangan.catalog.items import load_listed_catalog
 from aangan.clock import get_current_time
 from aangan.database import db
 from aangan.media.service import resolve_chat_photo_url

@@ -6,7 +6,8 @@ from sqlalchemy import select
 from aangan.api.conditional import ConditionalJson
 from aangan.api.operations import operation
 from aangan.catalog.cache import cache_by_catalog_version
-from aangan.catalog.models import City, Material, Plant, Style
+from aangan.catalog.items import load_materials, load_plants
+from aangan.catalog.models import City, Style
 from aangan.catalog.schemas import CityList, MaterialList, PlantList, StyleList
 from aangan.database import db
 
@@ -25,16 +26,14 @@ def list_cities() -> ConditionalJson[CityList]:
 @operation()
 @cache_by_catalog_version
 def list_materials() -> ConditionalJson[MaterialList]:
-    materials = db.session.scalars(select(Material).order_by(Material.name, Material.id))
-    return ConditionalJson(MaterialList.model_validate({"items": materials}))
+    return ConditionalJson(MaterialList(items=load_materials()))
 
 
 @blueprint.get("/plants")
 @operation()
 @cache_by_catalog_version
 def list_plants() -> ConditionalJson[PlantList]:
-    plants = db.session.scalars(select(Plant).order_by(Plant.name, Plant.id))
-    return ConditionalJson(PlantList.model_validate({"items": plants}))
+    return ConditionalJson(PlantList(items=load_plants()))
 
 
 @blueprint.get("/styles")

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field
 
 from aangan.api.schemas import ResponseSchema, Text
 from aangan.enums import (
+    BudgetBand,
     ClimateZone,
     MaterialCategory,
     MaterialUnit,
@@ -54,7 +55,9 @@ class CatalogItemSchema(ResponseSchema):
     archived: bool
 
 
-class MaterialSchema(CatalogItemSchema):
+class MaterialColumns(CatalogItemSchema):
+    """The fields of a material that do not depend on other materials."""
+
     category: MaterialCategory
     aliases: list[str]
     carbon_score: int
@@ -70,6 +73,10 @@ class MaterialSchema(CatalogItemSchema):
     surfaces: list[Surface]
     wet_area_safe: bool
     conventional: bool
+
+
+class MaterialSchema(MaterialColumns):
+    price_band: BudgetBand
 
 
 class PlantSchema(CatalogItemSchema):

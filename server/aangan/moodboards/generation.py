@@ -6,7 +6,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from aangan.assistant.household import Household
-from aangan.assistant.listed_catalog import ListedCatalog
+from aangan.catalog.items import ListedCatalog
 from aangan.catalog.schemas import CatalogItemSchema, MaterialSchema, PlantSchema
 from aangan.enums import MaterialCategory, PlantCare, PlantLight, RoomType
 
@@ -61,7 +61,7 @@ def build_material_pools(
             for material in sorted(materials, key=lambda material: material.carbon_score)
             if material.wet_area_safe or room_type not in WET_ROOM_TYPES
         ]
-    materials.sort(key=lambda item: not household.is_within_budget(catalog.price_bands[item.id]))
+    materials.sort(key=lambda material: not household.is_within_budget(material))
 
     pools = []
     for category in BOARD_CATEGORIES:

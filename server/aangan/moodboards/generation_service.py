@@ -7,7 +7,6 @@ from aangan.api.errors import FieldValidationError
 from aangan.api.language import Language
 from aangan.assistant.catalog_entries import build_catalog_entries
 from aangan.assistant.household import Household
-from aangan.assistant.listed_catalog import load_listed_catalog
 from aangan.assistant.model_calls import (
     AssistantBusyError,
     AssistantUnavailableError,
@@ -15,6 +14,7 @@ from aangan.assistant.model_calls import (
     reserve_model_call,
 )
 from aangan.assistant.models import ModelCallKind
+from aangan.catalog.items import load_listed_catalog
 from aangan.catalog.models import MoodboardTemplate, Style
 from aangan.database import db
 from aangan.moodboards.generation import BoardItems, generate_board

@@ -3,8 +3,9 @@
 import json
 from uuid import uuid4
 
-from aangan.assistant.listed_catalog import ListedCatalog
-from aangan.catalog.schemas import MaterialSchema, PlantSchema
+from aangan.catalog.items import ListedCatalog
+from aangan.catalog.price_bands import add_price_bands
+from aangan.catalog.schemas import MaterialColumns, PlantSchema
 from aangan.settings import SEED_DIRECTORY
 
 
@@ -21,7 +22,8 @@ def load_items(schema, file_name):
 
 
 CATALOG = ListedCatalog(
-    load_items(MaterialSchema, "materials.json"), load_items(PlantSchema, "plants.json")
+    add_price_bands(load_items(MaterialColumns, "materials.json")),
+    load_items(PlantSchema, "plants.json"),
 )
 ITEMS_BY_ID = {item.id: item for item in [*CATALOG.materials, *CATALOG.plants]}
 IDS_BY_SLUG = {item.slug: item.id for item in ITEMS_BY_ID.values()}

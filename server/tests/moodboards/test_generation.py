@@ -4,7 +4,7 @@ from itertools import pairwise, product
 import pytest
 
 from aangan.assistant.household import Household
-from aangan.assistant.listed_catalog import ListedCatalog
+from aangan.catalog.items import ListedCatalog
 from aangan.enums import BudgetBand, ClimateZone, RoomType
 from aangan.moodboards.generation import BOARD_CATEGORIES, BoardItems, generate_board
 from tests.assistant.starter_catalog import CATALOG, IDS_BY_SLUG, ITEMS_BY_ID, read_seed_file
