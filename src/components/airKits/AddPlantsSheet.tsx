@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describePlant } from '@/components/plants/describePlant';
@@ -13,7 +13,7 @@ import { getQuantity } from '@/domain/airKits';
 import { searchPlants } from '@/domain/plants';
 import { useBrowsablePlants } from '@/hooks/useBrowsablePlants';
 import { useUser } from '@/hooks/useUser';
-import type { AirKit } from '@/types/api';
+import type { AirKit, Plant } from '@/types/api';
 
 import { AirKitItemRow } from './AirKitItemRow';
 import { describeAirKit } from './describeAirKit';
@@ -39,6 +39,7 @@ function PlantPicker({ kit }: { kit: AirKit }) {
   const { hasPets } = useUser();
   const plantsQuery = useBrowsablePlants();
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<Plant>>(null);
   if (!plantsQuery.data) return <QueryFallback query={plantsQuery} />;
 
   const plants = searchPlants(plantsQuery.data, searchText);
@@ -46,7 +47,10 @@ function PlantPicker({ kit }: { kit: AirKit }) {
     <>
       <SearchField
         value={searchText}
-        onChangeText={setSearchText}
+        onChangeText={(text) => {
+          setSearchText(text);
+          listRef.current?.scrollToOffset({ offset: 0 });
+        }}
         placeholder={t('plants.search')}
         className="mx-5 mb-1"
       />
@@ -54,6 +58,7 @@ function PlantPicker({ kit }: { kit: AirKit }) {
         <NoResults onClear={() => setSearchText('')} />
       ) : (
         <FlashList
+          ref={listRef}
           data={plants}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

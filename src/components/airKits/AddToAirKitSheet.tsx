@@ -26,7 +26,7 @@ export function AddToAirKitSheet({ plant, onClose }: { plant: Plant; onClose: ()
   const kitsQuery = useAirKits();
   const kits = kitsQuery.data;
   const { createAirKit, incrementPlant } = useAirKitActions();
-  const [isCreating, setIsCreating] = useState(kits?.length === 0);
+  const [isCreating, setIsCreating] = useState(false);
 
   function showConfirmation(kitId: string, kitName: string) {
     showToast(t('airKits.added', { kitName }), {
@@ -44,12 +44,14 @@ export function AddToAirKitSheet({ plant, onClose }: { plant: Plant; onClose: ()
   }
 
   async function addToNewAirKit(details: AirKitDetails) {
+    // Keeps the form open between the first kit's creation and `onClose`.
+    setIsCreating(true);
     const kitId = await createAirKit({ ...details, plantIds: [plant.id] });
     onClose();
     showConfirmation(kitId, details.name);
   }
 
-  if (isCreating) {
+  if (isCreating || kits?.length === 0) {
     return (
       <AirKitFormSheet
         title={t('airKits.form.createTitle')}
@@ -72,7 +74,7 @@ export function AddToAirKitSheet({ plant, onClose }: { plant: Plant; onClose: ()
       {!kits && (
         <QueryFallback query={kitsQuery} skeleton={<SkeletonBlock className="h-32 rounded-card" />} />
       )}
-      {kits && kits.length > 0 && (
+      {kits && (
         <ListGroup>
           {kits.map((kit) => {
             const quantity = getQuantity(kit.items, plant.id);

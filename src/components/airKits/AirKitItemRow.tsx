@@ -57,7 +57,7 @@ export const AirKitItemRow = memo(function AirKitItemRow({
   );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-1.5 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-1.5 py-2">
       <View className="min-w-[150px] flex-1">
         {onOpen ? (
           <Pressable role="button" onPress={() => onOpen(plantId)} className="active:opacity-60">

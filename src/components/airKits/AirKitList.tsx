@@ -6,7 +6,6 @@ import { ScreenList } from '@/components/layout/ScreenList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { pictures } from '@/config/pictures';
-import { sizes } from '@/config/theme';
 import type { AirKitDetails } from '@/domain/airKits';
 import { useAirKitActions, useAirKits } from '@/hooks/useAirKits';
 import type { AirKit } from '@/types/api';
@@ -49,8 +48,8 @@ export function AirKitList() {
           keyExtractor={(kit) => kit.id}
           renderItem={renderAirKit}
           onRefresh={kitsQuery.refetch}
-          ListHeaderComponent={<CreateAirKitButton kitCount={kits.length} onPress={openForm} />}
-          ListHeaderComponentStyle={{ paddingBottom: sizes.gap }}
+          ListFooterComponent={<CreateAirKitButton kitCount={kits.length} onPress={openForm} />}
+          ListFooterComponentStyle={{ paddingTop: 14 }}
         />
       )}
       {isCreating && (

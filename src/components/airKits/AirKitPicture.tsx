@@ -7,8 +7,12 @@ import { useAirKitPlants } from '@/hooks/useAirKits';
 import type { AirKit } from '@/types/api';
 
 const LAYOUTS = {
-  banner: { className: 'h-[150px] rounded-card', maxPlantCount: 5, maxPlantHeight: 134 },
-  thumbnail: { className: 'min-h-[88px] w-[104px] rounded-[15px]', maxPlantCount: 2, maxPlantHeight: 72 },
+  banner: { className: 'h-[150px] rounded-card px-4', maxPlantCount: 5, maxPlantHeight: 134 },
+  thumbnail: {
+    className: 'min-h-[88px] w-[104px] rounded-[15px] px-2',
+    maxPlantCount: 2,
+    maxPlantHeight: 72,
+  },
 } as const;
 
 // True proportions would make a 30 cm plant beside a 180 cm one unrecognizable.
@@ -25,7 +29,7 @@ export function AirKitPicture({ kit, layout }: { kit: AirKit; layout: keyof type
 
   const maxSizeCm = Math.max(...plants.map((plant) => plant.sizeCm));
   return (
-    <View className={clsx('justify-center overflow-hidden bg-fill px-2', className)}>
+    <View className={clsx('justify-center overflow-hidden bg-fill', className)}>
       <View className="flex-row items-end justify-center">
         {plants.map(({ id, sizeCm, thumbnailUrl }) => {
           const width = maxPlantHeight * (MIN_PLANT_SCALE + ((1 - MIN_PLANT_SCALE) * sizeCm) / maxSizeCm);

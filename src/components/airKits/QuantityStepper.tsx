@@ -65,7 +65,9 @@ function StepButton({ icon, label, disabled, onPress }: StepButtonProps) {
       }}
       className="h-11 w-11 items-center justify-center rounded-full active:bg-disabled"
     >
-      <Icon name={icon} size={18} color={disabled ? 'disabled' : 'primary'} />
+      <View className={disabled ? 'opacity-30' : 'opacity-100'}>
+        <Icon name={icon} size={18} color="primary" />
+      </View>
     </Pressable>
   );
 }

@@ -12,6 +12,10 @@ import type { Plant } from '@/types/api';
 
 import { PlantCard } from './PlantCard';
 
+// About half a row. Every mounted card can render again on a search keystroke.
+const DRAW_DISTANCE = 120;
+
+const getPlantId = (plant: Plant) => plant.id;
 const renderPlant = ({ item }: { item: Plant }) => <PlantCard plant={item} />;
 
 interface PlantGridProps {
@@ -32,7 +36,11 @@ export function PlantGrid({ plants, queryKey }: PlantGridProps) {
       ref={listRef}
       numColumns={2}
       data={plants}
+      keyExtractor={getPlantId}
       renderItem={renderPlant}
+      drawDistance={DRAW_DISTANCE}
+      // FlashList omits the separator of the last cell only, which makes the last row's cards unequal.
+      ItemSeparatorComponent={null}
       onRefresh={refresh}
       ListHeaderComponent={
         <View className="-mt-1 flex-row items-center justify-between gap-3 px-[5px]">

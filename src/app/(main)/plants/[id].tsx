@@ -26,6 +26,7 @@ export default function PlantScreen() {
 
   return (
     <HeroScreen
+      title={plant.name}
       hero={<PlantHero plant={plant} />}
       actions={<FavoriteButton variant="outline" itemType="plant" itemId={id} itemName={plant.name} />}
       footer={
