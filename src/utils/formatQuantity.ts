@@ -24,9 +24,9 @@ export function formatUnitRate(item: Pick<EstimateLine, 'unit' | 'priceMinInr' |
   });
 }
 
-/** `1,224 kg CO₂e`. */
+/** `1,224 kg CO₂e`, with no-break spaces. */
 export function formatCarbon(carbonKg: number): string {
-  return `${formatNumber(carbonKg)} kg CO₂e`;
+  return `${formatNumber(carbonKg)}\u00A0kg\u00A0CO₂e`;
 }
 
 export function formatContractorRange(lines: readonly EstimateLine[]): string {

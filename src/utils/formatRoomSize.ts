@@ -6,11 +6,11 @@ import { formatNumber } from './formatNumber';
 
 export type FloorOrRoomSize = Omit<RoomSize, 'heightM'> & Partial<RoomSize>;
 
-/** `10 ft 7 in`, or `12 ft`. */
+/** `10 ft 7 in`, or `12 ft`, with no-break spaces. */
 export function formatFeetAndInches(valueM: number): string {
   const { feet, inches } = convertToFeetAndInches(valueM);
-  const feetText = `${feet} ${i18next.t('estimates.units.feet')}`;
-  return inches === 0 ? feetText : `${feetText} ${inches} ${i18next.t('estimates.units.inches')}`;
+  const inchWords = inches === 0 ? [] : [inches, i18next.t('estimates.units.inches')];
+  return [feet, i18next.t('estimates.units.feet'), ...inchWords].join('\u00A0');
 }
 
 /** `4 × 3 m` or `10 ft 7 in × 12 ft`; with `heightM`, the height comes third. */

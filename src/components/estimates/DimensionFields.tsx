@@ -106,7 +106,6 @@ const DimensionField = memo(function DimensionField({
             onChangeText={(text) =>
               dispatch({ type: 'setDimension', name, entry: setDimensionText(entry, part, text) })
             }
-            placeholder="0"
             suffix={t(`estimates.units.${part}`)}
             invalid={invalid}
             weight="semibold"

@@ -103,12 +103,12 @@ export function Estimator({ estimate, baseDraft, onCreated, onDelete }: Estimato
         <RoomTypeChips roomType={roomType} dispatch={dispatch} />
         <View className="gap-3 px-5">
           {estimate && <RefusalNotice resource="estimates" recordKey={estimate.id} />}
-          <PreviewPanel size={deferredSize} lines={lines} />
+          <PreviewPanel size={deferredSize} lines={lines} estimateId={estimate?.id} />
           <DimensionFields dimensions={draft.dimensions} dispatch={dispatch} />
-          <EstimateLines lines={lines} roomType={roomType} size={deferredSize} dispatch={dispatch} />
           {estimate && deferredSize && lines.length > 0 && (
             <RefreshPrices lines={lines} roomType={roomType} size={deferredSize} dispatch={dispatch} />
           )}
+          <EstimateLines lines={lines} roomType={roomType} size={deferredSize} dispatch={dispatch} />
           {content && (
             <Button
               variant="secondary"

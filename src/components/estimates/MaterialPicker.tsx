@@ -1,6 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ScreenList } from '@/components/layout/ScreenList';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -9,9 +10,9 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { MATERIAL_CATEGORIES, SURFACES } from '@/domain/enums';
+import { SURFACES } from '@/domain/enums';
 import { hasLine, type LineKey } from '@/domain/estimateDraft';
-import { suitsRoom } from '@/domain/materials';
+import { listSurfaceCategories, listSurfaceMaterials } from '@/domain/surfaceMaterials';
 import { useMaterials } from '@/hooks/useCatalog';
 import { useMaterialSearch } from '@/hooks/useMaterialSearch';
 import { playSelectionHaptic } from '@/services/haptics';
@@ -38,6 +39,8 @@ export function MaterialPicker({
 }: MaterialPickerProps) {
   const { t } = useTranslation();
   const [surface, setSurface] = useState(initialSurface);
+  // On a small phone, the surface and category controls would leave no room for results above the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const selectMaterial = useCallback(
     (material: Material) => {
       playSelectionHaptic();
@@ -49,7 +52,7 @@ export function MaterialPicker({
 
   return (
     <Sheet title={t(`estimates.picker.title.${surface}`)} height="full" onClose={onClose}>
-      {canChangeSurface && (
+      {canChangeSurface && !isKeyboardVisible && (
         <SegmentedControl
           label={t('estimates.picker.surface')}
           options={SURFACES.map((value) => ({ value, label: t(`enums.surface.${value}`) }))}
@@ -63,6 +66,7 @@ export function MaterialPicker({
         surface={surface}
         roomType={roomType}
         lines={lines}
+        isKeyboardVisible={isKeyboardVisible}
         onSelect={selectMaterial}
       />
     </Sheet>
@@ -71,34 +75,23 @@ export function MaterialPicker({
 
 interface SurfaceMaterialsProps extends Pick<MaterialPickerProps, 'roomType' | 'lines'> {
   surface: Surface;
+  isKeyboardVisible: boolean;
   onSelect: (material: Material) => void;
 }
 
-function SurfaceMaterials({ surface, roomType, lines, onSelect }: SurfaceMaterialsProps) {
+function SurfaceMaterials({ surface, roomType, lines, isKeyboardVisible, onSelect }: SurfaceMaterialsProps) {
   const { t } = useTranslation();
   const materialsQuery = useMaterials();
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<MaterialCategory | null>(null);
   const searchResults = useMaterialSearch(useDeferredValue(searchText));
   const categories = useMemo(
-    () =>
-      MATERIAL_CATEGORIES.filter((value) =>
-        materialsQuery.data?.some(
-          (material) =>
-            !material.archived && material.category === value && material.surfaces.includes(surface),
-        ),
-      ),
+    () => listSurfaceCategories(materialsQuery.data ?? [], surface),
     [materialsQuery.data, surface],
   );
   const materials = useMemo(
-    () =>
-      searchResults
-        ?.filter(
-          (material) =>
-            material.surfaces.includes(surface) && (category === null || material.category === category),
-        )
-        .sort((first, second) => Number(suitsRoom(second, roomType)) - Number(suitsRoom(first, roomType))),
-    [searchResults, surface, category, roomType],
+    () => searchResults && listSurfaceMaterials(searchResults, { surface, roomType, category }),
+    [searchResults, surface, roomType, category],
   );
 
   function clearFilters(): void {
@@ -116,7 +109,7 @@ function SurfaceMaterials({ surface, roomType, lines, onSelect }: SurfaceMateria
           placeholder={t('estimates.picker.search')}
           className="mx-5"
         />
-        {categories.length > 1 && (
+        {categories.length > 1 && !isKeyboardVisible && (
           <ChipRow
             label={t('materials.category')}
             options={[

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RoomPreview } from '@/components/room/RoomPreview';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Badge } from '@/components/ui/Badge';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { calculateAreaSqft, type LineSnapshot } from '@/domain/estimate';
@@ -17,14 +18,20 @@ const UNMEASURED_ROOM_SIZE: RoomSize = { lengthM: 4, widthM: 4, heightM: 3 };
 interface PreviewPanelProps {
   size: RoomSize | null;
   lines: readonly LineSnapshot[];
+  /** Undefined until the first save. */
+  estimateId: string | undefined;
 }
 
-export const PreviewPanel = memo(function PreviewPanel({ size, lines }: PreviewPanelProps) {
+export const PreviewPanel = memo(function PreviewPanel({ size, lines, estimateId }: PreviewPanelProps) {
   const { t } = useTranslation();
   const lengthUnit = useLengthUnit();
   return (
     <View className="rounded-card bg-fill">
-      <RoomPreview {...(size ?? UNMEASURED_ROOM_SIZE)} lines={lines} className="h-[172px] px-9 py-2.5" />
+      <RoomPreview
+        {...(size ?? UNMEASURED_ROOM_SIZE)}
+        lines={lines}
+        className="h-[172px] py-2.5 pl-12 pr-[88px]"
+      />
       <SegmentedControl
         label={t('estimates.units.label')}
         options={LENGTH_UNITS.map((value) => ({ value, label: t(`estimates.units.${value}`) }))}
@@ -32,11 +39,10 @@ export const PreviewPanel = memo(function PreviewPanel({ size, lines }: PreviewP
         onChange={(value) => usePreferencesStore.setState({ lengthUnit: value })}
         className="absolute right-1.5 top-1.5"
       />
-      {size && (
-        <View className="absolute bottom-2.5 left-2.5">
-          <Badge tone="white" label={formatQuantity(calculateAreaSqft('floor', size), 'sqft')} />
-        </View>
-      )}
+      <View className="absolute bottom-2.5 left-2.5 right-2.5 flex-row flex-wrap justify-between gap-1">
+        {size && <Badge tone="white" label={formatQuantity(calculateAreaSqft('floor', size), 'sqft')} />}
+        {estimateId ? <SyncBadge resource="estimates" recordKey={estimateId} /> : null}
+      </View>
     </View>
   );
 });

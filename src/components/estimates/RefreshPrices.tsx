@@ -1,10 +1,10 @@
+import { clsx } from 'clsx';
 import { type Dispatch, memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -62,13 +62,17 @@ export const RefreshPrices = memo(function RefreshPrices({
 
   return (
     <>
-      <Notice
-        tone={isOutdated ? 'amber' : 'neutral'}
-        icon="pricetag"
-        message={t(isOutdated ? 'estimates.prices.changed' : 'estimates.prices.kept')}
+      <View
+        className={clsx(
+          'flex-row items-center gap-3 rounded-field px-3.5 py-1',
+          isOutdated ? 'bg-amber-fill' : 'bg-fill',
+        )}
       >
-        <TextButton label={t('estimates.prices.refresh')} onPress={openSheet} className="-mt-1.5" />
-      </Notice>
+        <Text variant="caption" tone={isOutdated ? 'amber-ink' : 'secondary'} className="flex-1">
+          {t(isOutdated ? 'estimates.prices.changed' : 'estimates.prices.kept')}
+        </Text>
+        <TextButton label={t('estimates.prices.refresh')} onPress={openSheet} className="max-w-[50%]" />
+      </View>
       {isOpen && (
         <Sheet
           title={t('estimates.prices.refresh')}
