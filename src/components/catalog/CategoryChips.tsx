@@ -6,14 +6,19 @@ import { MATERIAL_CATEGORIES } from '@/domain/enums';
 import type { MaterialCategory } from '@/types/api';
 
 interface CategoryChipsProps {
+  categories?: readonly MaterialCategory[];
   /** Null is All. */
   value: MaterialCategory | null;
   onChange: (category: MaterialCategory | null) => void;
 }
 
-export const CategoryChips = memo(function CategoryChips({ value, onChange }: CategoryChipsProps) {
+export const CategoryChips = memo(function CategoryChips({
+  categories = MATERIAL_CATEGORIES,
+  value,
+  onChange,
+}: CategoryChipsProps) {
   const { t } = useTranslation();
-  const options = MATERIAL_CATEGORIES.map((category) => ({
+  const options = categories.map((category) => ({
     value: category,
     label: t(`enums.category.${category}`),
   }));
