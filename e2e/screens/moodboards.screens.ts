@@ -87,7 +87,7 @@ test('saved moodboards', async ({ page, homeowner, capture }) => {
 
 test('moodboard with archived items and a pet warning', async ({ page, capture }) => {
   const petOwner = await createHomeowner({ hasPets: true });
-  const plantNames = ['Heartleaf philodendron', 'Rubber plant', 'Spider plant'];
+  const plantNames = ['Philodendron oxycardium', 'Rubber plant', 'Spider plant'];
   const plants = await Promise.all(plantNames.map((name) => petOwner.findItem('/plants', name)));
   const board = await createMoodboard(petOwner, 'Rustic Earthy', 'kitchen', {
     plantIds: plants.map(({ id }) => id),
@@ -101,7 +101,7 @@ test('moodboard with archived items and a pet warning', async ({ page, capture }
   await openApp(page, petOwner, `/moodboards/${board.id}`);
   await getButton(page, 'Regenerate').waitFor();
   await capture('moodboards-board-archived');
-  await getButton(page, 'Ask for a note').scrollIntoViewIfNeeded();
+  await getText(page, 'Plants').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await capture('moodboards-board-pets');
 });
 

@@ -23,11 +23,11 @@ const MIN_WINDOW_WALL_LENGTH_M = 1.6;
 /** Fractions of the room's length and width, for the tallest plant first. */
 const PLANT_POSITIONS = [
   [0.17, 0.2],
-  [0.86, 0.24],
-  [0.16, 0.84],
+  [0.17, 0.86],
+  [0.89, 0.16],
 ] as const;
-const MIN_PLANT_SIZE_M = 0.7;
-const PLANT_SCALE = 1.15;
+const MIN_PLANT_SIZE_M = 0.8;
+const PLANT_SCALE = 1.05;
 
 export interface SurfaceLine {
   surface: Surface;
@@ -69,7 +69,7 @@ export function calculateWindows({ size, project }: RoomGeometry): WindowPlaceme
   const sunlightShiftM = windowWidthM * 0.3;
 
   return Array.from({ length: count }, (_, index) => {
-    const startM = (index + 0.55) * bayLengthM - windowWidthM / 2;
+    const startM = (index + 0.5) * bayLengthM - windowWidthM / 2;
     const endM = startM + windowWidthM;
     return {
       wallMatrix: createWindowMatrix(

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { findByIds } from '@/domain/indexById';
 import { extractDraft, MAX_MOODBOARD_COUNT } from '@/domain/moodboard';
-import { ApiError } from '@/services/apiError';
+import { ApiError, getFieldErrorMessage } from '@/services/apiError';
 import { playSelectionHaptic } from '@/services/haptics';
 import { createNoteQuery, fetchDraft, findMoodboard, requestNote } from '@/services/moodboards';
-import { showFailure } from '@/services/toast';
+import { showErrorToast, showFailure } from '@/services/toast';
 import type { MoodboardDraft, MoodboardDraftRequest } from '@/types/api';
 
 import { useAccount } from './useAccount';
 import { useMaterialsById, usePlantsById, useStylesById } from './useCatalog';
+
+const CATALOG_PATHS = ['/styles', '/materials', '/plants'];
 
 const getDraftKey = (boardId: string) => ['/moodboards/drafts', boardId];
 
@@ -31,7 +33,11 @@ export function useDraftGeneration() {
   const account = useAccount();
   const { mutate, isPending } = useMutation({
     mutationFn: (request: MoodboardDraftRequest) => fetchDraft(account.api, request),
-    onError: showFailure,
+    onError: (error) => showErrorToast(getFieldErrorMessage(error, 'styleId')),
+    // The draft can contain items newer than the cached catalog, and a refusal can mean an archived style.
+    onSettled: () => {
+      for (const path of CATALOG_PATHS) void account.queryClient.invalidateQueries({ queryKey: [path] });
+    },
   });
 
   // The callbacks of `mutate` do not run after unmount, so a draft that nobody waits for is dropped.

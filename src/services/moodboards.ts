@@ -5,9 +5,7 @@ import type { Moodboard, MoodboardDraft, MoodboardDraftRequest } from '@/types/a
 
 import type { Account } from './account';
 import type { ApiClient } from './apiClient';
-
-// Longer than the server's 60 s model timeout.
-const NOTE_TIMEOUT_MS = 75_000;
+import { MODEL_REQUEST_TIMEOUT_MS } from './messages';
 
 /** Each draft has its own query, so a late note cannot appear on the draft that replaced it. */
 export function createNoteQuery(api: ApiClient, boardId: string, draft: MoodboardDraft) {
@@ -16,7 +14,8 @@ export function createNoteQuery(api: ApiClient, boardId: string, draft: Moodboar
     queryKey: ['/moodboards/notes', boardId, extractDraft(draft)],
     queryFn: async () => {
       const body = { roomType, styleId, materialIds, plantIds };
-      return (await api.sendRequest('post', '/moodboards/notes', { body, timeoutMs: NOTE_TIMEOUT_MS })).notes;
+      const timeoutMs = MODEL_REQUEST_TIMEOUT_MS;
+      return (await api.sendRequest('post', '/moodboards/notes', { body, timeoutMs })).notes;
     },
     staleTime: 0,
     // Every request counts against the daily limit of notes.

@@ -1,5 +1,5 @@
 import * as Sharing from 'expo-sharing';
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { showErrorToast } from './toast';
 
@@ -17,7 +17,7 @@ interface ShareOptions {
 /** Opens the system share sheet for a local file. On a device without one, it shows an error toast. */
 export async function shareFile(uri: string, { mimeType, title }: ShareOptions): Promise<void> {
   if (!(await Sharing.isAvailableAsync())) {
-    showErrorToast(i18next.t('moodboards.sharingUnavailable'));
+    showErrorToast(t('moodboards.sharingUnavailable'));
     return;
   }
   await Sharing.shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType], dialogTitle: title });

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAccount } from '@/hooks/useAccount';
@@ -43,9 +42,9 @@ export function BoardNote({ boardId, board }: BoardNoteProps) {
           className="gap-2.5 pb-1"
         >
           <Text tone="muted">{t('moodboards.note.pending')}</Text>
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 rounded-full" />
-          <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+          <View className="h-3 rounded-full bg-line" />
+          <View className="h-3 rounded-full bg-line" />
+          <View className="h-3 w-3/5 rounded-full bg-line" />
         </View>
       );
     }
@@ -62,7 +61,7 @@ export function BoardNote({ boardId, board }: BoardNoteProps) {
         <TextButton
           label={t('moodboards.note.request')}
           disabled={isOffline}
-          onPress={() => requestNote(account, boardId, board).catch(showFailure)}
+          onPress={() => void requestNote(account, boardId, board).catch(showFailure)}
         />
       </View>
     );

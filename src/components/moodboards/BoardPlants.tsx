@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { PetWarning } from '@/components/plants/PetWarning';
 import { PictureTile } from '@/components/ui/PictureTile';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MAX_FONT_SCALE } from '@/config/theme';
 import type { Plant } from '@/types/api';
+
+// At the default text size, three tiles fill a 393-point screen.
+const TILE_WIDTH = 112;
 
 export function BoardPlants({ plants }: { plants: readonly Plant[] }) {
   const { t } = useTranslation();
+  const tileWidth = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   if (plants.length === 0) return null;
   return (
     <View className="gap-2">
@@ -20,17 +25,18 @@ export function BoardPlants({ plants }: { plants: readonly Plant[] }) {
         contentContainerClassName="grow gap-2 px-5"
       >
         {plants.map((plant) => (
-          <PictureTile
-            key={plant.id}
-            size="small"
-            source={plant.thumbnailUrl}
-            fit="cutout"
-            title={plant.name}
-            caption={plant.archived ? t('common.noLongerListed') : undefined}
-            onPress={() => router.push(`/plants/${plant.id}`)}
-            className="w-[112px] grow"
-            pictureClassName={plant.archived ? 'h-[88px] opacity-50' : 'h-[88px]'}
-          />
+          <View key={plant.id} className="grow" style={{ width: tileWidth }}>
+            <PictureTile
+              size="small"
+              source={plant.thumbnailUrl}
+              fit="cutout"
+              title={plant.name}
+              caption={plant.archived ? t('common.noLongerListed') : undefined}
+              onPress={() => router.push(`/plants/${plant.id}`)}
+              className="grow"
+              pictureClassName={plant.archived ? 'h-[88px] opacity-50' : 'h-[88px]'}
+            />
+          </View>
         ))}
       </ScrollView>
       <PetWarning plants={plants} />

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
-import { colors } from '@/config/theme';
+import { colors, fontFamilies } from '@/config/theme';
 
 const ARCH_PATH = 'M1 46V27A26 26 0 0 1 27 1H39A26 26 0 0 1 65 27V46a7 7 0 0 1-7 7H8a7 7 0 0 1-7-7Z';
 
-/** Arched swatches with their hex values, five to a row. */
+/** Arched swatches, five to a row. Each hex value scales with its swatch, so it fits at any width. */
 export function PaletteSwatches({ palette }: { palette: readonly string[] }) {
   const { t } = useTranslation();
   return (
@@ -18,15 +17,20 @@ export function PaletteSwatches({ palette }: { palette: readonly string[] }) {
       className="-mx-0.5 flex-row flex-wrap justify-center gap-y-2"
     >
       {palette.map((color, index) => (
-        <View key={index} className="w-1/5 gap-1">
-          <View className="mx-0.5 aspect-[66/54]">
-            <Svg width="100%" height="100%" viewBox="0 0 66 54">
-              <Path d={ARCH_PATH} fill={color} stroke={colors.line} />
-            </Svg>
-          </View>
-          <Text variant="micro" tone="muted" numberOfLines={1} adjustsFontSizeToFit className="text-center">
-            {color}
-          </Text>
+        <View key={index} className="aspect-square w-1/5">
+          <Svg width="100%" height="100%" viewBox="-2 0 70 70">
+            <Path d={ARCH_PATH} fill={color} stroke={colors.line} />
+            <SvgText
+              x={33}
+              y={68}
+              textAnchor="middle"
+              fontFamily={fontFamilies.inter}
+              fontSize={12}
+              fill={colors.muted}
+            >
+              {color}
+            </SvgText>
+          </Svg>
         </View>
       ))}
     </View>

@@ -1,5 +1,14 @@
 import { useId } from 'react';
-import Svg, { Defs, Ellipse, LinearGradient, Polygon, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, {
+  Defs,
+  Ellipse,
+  LinearGradient,
+  Path,
+  Polygon,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 
 import type { Point } from '@/domain/affine';
 import { calculateWindows, type PlantPlacement } from '@/domain/roomContents';
@@ -10,6 +19,8 @@ import { RoomWindow } from './RoomWindow';
 
 const LEFT_WALL_SHADE = 0.15;
 const RIGHT_WALL_SHADE = 0.04;
+
+const formatPoint = ({ x, y }: Point) => `${x},${y}`;
 
 interface RoomOverlayProps {
   geometry: RoomGeometry;
@@ -50,6 +61,7 @@ export function RoomOverlay({ geometry, viewport, plants }: RoomOverlayProps) {
       <PlaneShade plane={leftWall} fill={getFill('wall')} />
       <PlaneShade plane={rightWall} fill={roomColors.shadow} opacity={RIGHT_WALL_SHADE} />
       <PlaneShade plane={rightWall} fill={getFill('wall')} />
+      <Joints geometry={geometry} />
       {calculateWindows(geometry).map((placement, index) => (
         <RoomWindow key={index} placement={placement} skyFill={getFill('sky')} />
       ))}
@@ -83,11 +95,19 @@ function PlaneShade({ plane, fill, opacity = 1 }: { plane: Plane; fill: string; 
   );
 }
 
+/** The three edges that meet at the back corner. The background would otherwise show through them. */
+function Joints({ geometry: { size, project } }: { geometry: RoomGeometry }) {
+  const corner = formatPoint(project(0, 0, 0));
+  const ends = [project(size.lengthM, 0, 0), project(0, size.widthM, 0), project(0, 0, size.heightM)];
+  const path = ends.map((end) => `M${corner}L${formatPoint(end)}`).join('');
+  return <Path d={path} fill="none" stroke={roomColors.joint} strokeOpacity={0.6} strokeWidth={0.9} />;
+}
+
 /** The stroke covers the edges of the textured planes, which Android does not antialias. */
 function SectionFace({ points, color }: { points: Point[]; color: string }) {
   return (
     <Polygon
-      points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
+      points={points.map(formatPoint).join(' ')}
       fill={color}
       stroke={color}
       strokeWidth={0.75}

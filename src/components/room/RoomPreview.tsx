@@ -8,6 +8,7 @@ import { calculatePlantPlacements, findVisibleMaterial, type SurfaceLine } from 
 import { calculateRoomGeometry, calculateTileSize, type Viewport } from '@/domain/roomGeometry';
 import type { RoomSize } from '@/domain/roomSize';
 import { useMaterialsById, usePlantsById } from '@/hooks/useCatalog';
+import type { Material } from '@/types/api';
 import { resolveMediaUrl } from '@/utils/mediaUrl';
 
 import { roomColors } from './roomColors';
@@ -21,6 +22,8 @@ const POT_BASE_RATIO = 0.93;
 interface RoomPreviewProps extends RoomSize {
   lines: readonly SurfaceLine[];
   plantIds?: readonly string[];
+  /** Covers the right wall, in place of the material of `lines`. */
+  accentMaterial?: Material;
   /** For a card in a list: fewer tiles, and hidden from screen readers. */
   compact?: boolean;
   /** The size of the box that the room is fitted into. */
@@ -28,7 +31,14 @@ interface RoomPreviewProps extends RoomSize {
 }
 
 /** A floor and two walls in the room's proportions, covered with the materials of `lines`. */
-export function RoomPreview({ lines, plantIds = [], compact = false, className, ...size }: RoomPreviewProps) {
+export function RoomPreview({
+  lines,
+  plantIds = [],
+  accentMaterial,
+  compact = false,
+  className,
+  ...size
+}: RoomPreviewProps) {
   const { t } = useTranslation();
   const [viewport, setViewport] = useState<Viewport>({ width: 0, height: 0 });
   const materialsById = useMaterialsById();
@@ -56,7 +66,8 @@ export function RoomPreview({ lines, plantIds = [], compact = false, className, 
             heightM={size.heightM}
             viewport={viewport}
             floorTextureUrl={floor?.thumbnailUrl}
-            wallTextureUrl={walls?.thumbnailUrl}
+            leftWallTextureUrl={walls?.thumbnailUrl}
+            rightWallTextureUrl={(accentMaterial ?? walls)?.thumbnailUrl}
             plantIdList={plantIds.join()}
             maxTileCount={MAX_TILE_COUNT[compact ? 'compact' : 'regular']}
           />
@@ -70,7 +81,8 @@ export function RoomPreview({ lines, plantIds = [], compact = false, className, 
 interface RoomSceneProps extends RoomSize {
   viewport: Viewport;
   floorTextureUrl: string | null | undefined;
-  wallTextureUrl: string | null | undefined;
+  leftWallTextureUrl: string | null | undefined;
+  rightWallTextureUrl: string | null | undefined;
   /** Comma-separated. */
   plantIdList: string;
   maxTileCount: number;
@@ -79,7 +91,8 @@ interface RoomSceneProps extends RoomSize {
 const RoomScene = memo(function RoomScene({
   viewport,
   floorTextureUrl,
-  wallTextureUrl,
+  leftWallTextureUrl,
+  rightWallTextureUrl,
   plantIdList,
   maxTileCount,
   ...size
@@ -87,7 +100,7 @@ const RoomScene = memo(function RoomScene({
   const geometry = calculateRoomGeometry(size, viewport);
   const tileSize = calculateTileSize(geometry, maxTileCount);
   const plants = calculatePlantPlacements(geometry, findByIds(usePlantsById(), plantIdList.split(',')));
-  const wallProps = { textureUrl: wallTextureUrl, tileSize, color: roomColors.bareWall };
+  const wallProps = { tileSize, color: roomColors.bareWall };
 
   return (
     <>
@@ -97,8 +110,8 @@ const RoomScene = memo(function RoomScene({
         tileSize={tileSize}
         color={roomColors.bareFloor}
       />
-      <TexturedPlane plane={geometry.leftWall} {...wallProps} />
-      <TexturedPlane plane={geometry.rightWall} {...wallProps} />
+      <TexturedPlane plane={geometry.leftWall} textureUrl={leftWallTextureUrl} {...wallProps} />
+      <TexturedPlane plane={geometry.rightWall} textureUrl={rightWallTextureUrl} {...wallProps} />
       <RoomOverlay geometry={geometry} viewport={viewport} plants={plants} />
       {plants.map(({ plant, base, size: plantSize }) => (
         <Image
