@@ -15,7 +15,7 @@ const HAVE_ENOUGH_DATA = 4;
 const getPhotoWidth = (page) =>
   page
     .getByRole('dialog')
-    .getByRole('img', { name: 'Room photo' })
+    .locator('img')
     .last()
     .evaluate((image) => image.naturalWidth);
 

@@ -33,6 +33,12 @@ const getSentBodies = () =>
     .filter(({ method, path }) => method === 'POST' && path.endsWith('/messages'))
     .map(({ body }) => body);
 
+async function killApp() {
+  await closeApp();
+  // A mounted navigator would receive the next launch's navigation actions.
+  screen.unmount();
+}
+
 async function sendText(text) {
   await fillField('Message', text);
   await press('Send');
@@ -86,7 +92,7 @@ describe('chat', () => {
     await renderApp('/assistant/new');
     await sendText('Damp wall');
     await findReplyChip();
-    await closeApp();
+    await killApp();
     server.isReachable = false;
 
     await launchApp(`/assistant/${[...assistant.conversations.keys()][0]}`);
@@ -102,7 +108,7 @@ describe('chat', () => {
     await renderApp('/assistant/new');
     await fillField('Message', 'Half a question');
     await attachPhoto();
-    await closeApp();
+    await killApp();
 
     await launchApp('/assistant/new');
 
@@ -182,7 +188,7 @@ describe('failed messages', () => {
     server.isReachable = false;
     await sendText('Damp wall');
     await screen.findByText('Not sent');
-    await closeApp();
+    await killApp();
     server.isReachable = true;
 
     await launchApp('/assistant');

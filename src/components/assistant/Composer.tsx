@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextInput } from '@/components/ui/TextInput';
+import { typeScale } from '@/config/theme';
 import { type ChatDraft, countExcessCharacters, isDraftEmpty } from '@/domain/chat';
 import { useChatDraft } from '@/hooks/useChatStore';
 import type { PhotoAttachment } from '@/hooks/usePhotoAttachment';
@@ -58,19 +59,20 @@ export function Composer({ draftKey, attachment, canSend, onSend, onViewPhoto }:
           {t('assistant.tooLong', { count: excessCount })}
         </Text>
       )}
-      <View className="flex-row items-end gap-2.5">
+      <View className="flex-row items-end gap-2">
         <IconButton
           icon="camera-outline"
           label={t('assistant.photo.add')}
           busy={attachment.isCompressing}
           onPress={attachment.open}
         />
-        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-4 py-2.5">
+        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-3.5 py-2.5">
           <TextInput
             multiline
             aria-label={t('assistant.messageLabel')}
             placeholder={t('assistant.placeholder')}
             value={draft.text}
+            style={{ fontSize: typeScale.body.size }}
             onChangeText={(text) => updateDraft({ text })}
             className="max-h-28 py-0 web:outline-none web:[field-sizing:content]"
           />

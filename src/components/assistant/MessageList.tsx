@@ -2,13 +2,13 @@ import dayjs from 'dayjs';
 import { useEffect, useRef } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
+import { type PagedQuery, useNextPage } from '@/components/layout/useNextPage';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/config/theme';
 import type { ChatMessage } from '@/domain/chat';
 import { formatRelativeDay } from '@/utils/formatDate';
 
 import { FailedMessageActions } from './FailedMessageActions';
-import { NextPageStatus, type PagedQuery, requestNextPage } from './NextPageStatus';
 import { QuestionBubble } from './QuestionBubble';
 import { ReplyBubble } from './ReplyBubble';
 import { TypingIndicator } from './TypingIndicator';
@@ -24,6 +24,7 @@ interface MessageListProps {
 
 export function MessageList({ messages, query, canSend, onEdit, onViewPhoto }: MessageListProps) {
   const listRef = useRef<FlatList<ChatMessage>>(null);
+  const nextPageProps = useNextPage(query);
   const sendingMessageId = messages.find(({ status }) => status === 'sending')?.id;
 
   useEffect(() => {
@@ -61,8 +62,7 @@ export function MessageList({ messages, query, canSend, onEdit, onViewPhoto }: M
       data={messages}
       keyExtractor={({ id }) => id}
       renderItem={renderMessage}
-      onEndReached={() => requestNextPage(query)}
-      ListFooterComponent={<NextPageStatus query={query} />}
+      {...nextPageProps}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       showsVerticalScrollIndicator={false}

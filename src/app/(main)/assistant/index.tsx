@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ConversationRow } from '@/components/assistant/ConversationRow';
 import { DeleteChatSheet } from '@/components/assistant/DeleteChatSheet';
-import { NextPageStatus, requestNextPage } from '@/components/assistant/NextPageStatus';
 import { Footer } from '@/components/layout/Footer';
+import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenList } from '@/components/layout/ScreenList';
 import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -35,13 +34,10 @@ export default function ConversationsScreen() {
       ) : (
         <>
           {conversations.length > 0 ? (
-            <ScreenList
+            <PagedList
+              query={query}
               data={conversations}
-              keyExtractor={({ id }) => id}
               renderItem={({ item }) => <ConversationRow conversation={item} onDelete={setIdToDelete} />}
-              onRefresh={query.refetch}
-              onEndReached={() => requestNextPage(query)}
-              ListFooterComponent={<NextPageStatus query={query} />}
             />
           ) : (
             <QueryFallback query={query} />
