@@ -51,6 +51,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 600_000 },
     { name: 'screenshots-393', testMatch: '*.screens.ts' },
     { name: 'screenshots-320', testMatch: '*.screens.ts', use: { viewport: { width: 320, height: 568 } } },
   ],

@@ -8,8 +8,10 @@ export const PREVIEW_PORT = 8190;
 /** Set E2E_APP_URL to test a running `expo start` instead of exporting the app. */
 export const APP_URL = process.env.E2E_APP_URL ?? `http://localhost:${PREVIEW_PORT}`;
 
+/** The address that the app calls; Chromium maps it to API_URL. */
+export const APP_API_URL = 'http://localhost:5100';
 /** Every request that the app makes to the API, for `page.route`. */
-export const APP_API_REQUESTS = 'http://localhost:5100/**';
+export const APP_API_REQUESTS = `${APP_API_URL}/**`;
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
 databaseUrl.pathname = `/aangan_e2e_${API_PORT}`;

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 
@@ -7,6 +7,9 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Picture } from './Picture';
 import { Text } from './Text';
+
+const MAX_PICTURE_SIZE = 190;
+const PICTURE_SHARE_OF_WINDOW = 0.225;
 
 interface EmptyStateProps {
   title: string;
@@ -31,6 +34,7 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const bottomInset = useBottomInset();
+  const pictureSize = Math.min(MAX_PICTURE_SIZE, useWindowDimensions().height * PICTURE_SHARE_OF_WINDOW);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
       <View
@@ -38,7 +42,15 @@ export function EmptyState({
         style={{ paddingBottom: bottomInset + 40 }}
       >
         {picture ? (
-          <View className="h-[190px] w-[190px] overflow-hidden rounded-b-card rounded-t-[95px] bg-fill">
+          <View
+            className="overflow-hidden rounded-b-card bg-fill"
+            style={{
+              width: pictureSize,
+              height: pictureSize,
+              borderTopLeftRadius: pictureSize / 2,
+              borderTopRightRadius: pictureSize / 2,
+            }}
+          >
             <Picture
               source={picture}
               fit={pictureFit}
