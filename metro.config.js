@@ -17,6 +17,11 @@ config.transformer.getTransformOptions = (entryPoints, options, getDependencies)
 // Babel inlines EXPO_PUBLIC_API_URL, so a cached transform is valid for one value only.
 config.cacheVersion = apiUrl;
 
-config.resolver.blockList = [config.resolver.blockList, /[\\/]server[\\/]\.(venv|tmp)[\\/]/].flat();
+// toastify-react-native requires nine more icon sets as optional dependencies (2.5 MB of fonts) for its default
+// toast, which the app replaces.
+const UNUSED_ICON_SETS =
+  /vector-icons[\\/](AntDesign|Entypo|Feather|FontAwesome5?|Material\w+|Octicons|SimpleLineIcons)\.js$/;
+const SERVER_FILES = /[\\/]server[\\/]\.(venv|tmp)[\\/]/;
+config.resolver.blockList = [config.resolver.blockList, UNUSED_ICON_SETS, SERVER_FILES].flat();
 
 module.exports = config;

@@ -55,7 +55,7 @@ export function Picture({
           contentPosition={fit === 'room' ? ROOM_CROP_POSITION : 'center'}
           cachePolicy={cachePolicy}
           recyclingKey={String(visibleSource)}
-          alt={label ?? ''}
+          accessibilityLabel={label ?? ''}
           accessible={label !== undefined}
           onError={() => setFailedSource(source)}
           style={StyleSheet.absoluteFill}
