@@ -1,6 +1,6 @@
 """The live-update process, which serves /socket.io: `gunicorn -c gunicorn.live.conf.py`."""
 
-wsgi_app = "aangan.wsgi:app"
+wsgi_app = "aangan.live.wsgi:app"
 bind = "127.0.0.1:8001"
 # A socket stays open as long as the app does, so each gets a greenlet instead of a thread.
 worker_class = "gevent"

@@ -2,7 +2,7 @@ import jwt
 from flask import Flask
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from aangan.accounts.access import enforce_access
@@ -12,11 +12,9 @@ from aangan.blueprints import register_blueprints
 from aangan.catalog.commands import commands as catalog_commands
 from aangan.database import db
 from aangan.dependencies import Dependencies
-from aangan.live import init_live_updates
 from aangan.settings import SERVER_DIRECTORY, Settings
 
 MAX_JSON_BODY_BYTES = 64 * 1024
-DATABASE_TIMEOUT_SECONDS = 5
 
 
 def create_app(settings: Settings, dependencies: Dependencies) -> Flask:
@@ -28,14 +26,15 @@ def create_app(settings: Settings, dependencies: Dependencies) -> Flask:
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
         SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"connect_timeout": DATABASE_TIMEOUT_SECONDS},
+            "connect_args": {"connect_timeout": settings.database_timeout_seconds},
             # Keeps users' text out of logged exceptions.
             "hide_parameters": True,
+            "json_deserializer": from_json,
             "json_serializer": to_json,
             "max_overflow": 0,
             "pool_pre_ping": True,
             "pool_size": settings.database_pool_size,
-            "pool_timeout": DATABASE_TIMEOUT_SECONDS,
+            "pool_timeout": settings.database_timeout_seconds,
         },
     )
     # Assigning to wsgi_app is Flask's documented way to install middleware.
@@ -46,7 +45,6 @@ def create_app(settings: Settings, dependencies: Dependencies) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(SERVER_DIRECTORY / "migrations"))
     JWTManager(app)
-    init_live_updates(app)
 
     app.before_request(enforce_access)
     register_blueprints(app)

@@ -54,6 +54,14 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def enable_autocommit() -> None:
+    """Omit BEGIN and ROLLBACK until the session ends or commits. Call before its first statement.
+
+    At READ COMMITTED, a transaction changes nothing for statements that take no lock.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def acquire_transaction_lock(lock_name: str) -> None:
     """Block until the advisory lock `lock_name` is held. Commit or rollback releases it."""
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))

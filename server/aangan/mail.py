@@ -14,7 +14,6 @@ class MailMessage:
     recipient: str
     subject: str
     text: str
-    html: str | None = None
 
 
 class MailDeliveryError(Exception):
@@ -79,7 +78,6 @@ class SmtpMailer:
             recipients=[message.recipient],
             subject=" ".join(message.subject.split()),
             body=message.text,
-            html=message.html,
         )
         try:
             with _SmtpConnection(self._mail, self._server) as connection:

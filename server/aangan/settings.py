@@ -48,6 +48,7 @@ class Settings(BaseSettings):
 
     database_url: DatabaseUrl
     database_pool_size: PositiveInt = 10
+    database_timeout_seconds: PositiveInt = 5
     secret_key: SecretStr
     trusted_proxy_count: NonNegativeInt = 0
 

@@ -9,11 +9,12 @@ from werkzeug.serving import run_simple
 
 from aangan.catalog.starter_import import import_starter_catalog
 from aangan.settings import load_settings
-from dev.app import DevelopmentSettings, create_development_app
+from dev.app import create_development_app
 from dev.databases import create_database_if_missing, drop_database
 from dev.job_threads import start_job_threads
 from dev.logins import SIGN_IN_CODE, TEST_LOGINS, seed_test_logins
 from dev.sample_vendors import seed_sample_vendors
+from dev.settings import DevelopmentSettings
 
 
 def prepare_database(settings: DevelopmentSettings, reset: bool) -> None:

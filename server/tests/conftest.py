@@ -1,13 +1,17 @@
 import os
+from datetime import datetime
 from uuid import uuid4
 
 import flask_migrate
 import pytest
+import time_machine
 from sqlalchemy import text
 
 from aangan.app import create_app
+from aangan.assistant.model_calls import IST
 from aangan.catalog.models import CatalogVersion
 from aangan.catalog.starter_import import import_starter_catalog
+from aangan.clock import get_current_time
 from aangan.database import Base, db
 from aangan.dependencies import Dependencies
 from aangan.enums import Role
@@ -21,12 +25,24 @@ from tests.support import SECRET_KEY, SIGN_IN_CODE, ApiClient, RecordingMailer, 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql://localhost/postgres")
 
 
+def build_settings(database_url, **overrides):
+    defaults = {
+        "database_url": database_url,
+        # On a slow machine, the requests of a concurrency test wait long for a pooled connection.
+        "database_timeout_seconds": 60,
+        "secret_key": SECRET_KEY,
+    }
+    return Settings(**defaults | overrides)
+
+
 @pytest.fixture(scope="session", autouse=True)
 def isolated_environment():
     """Keeps the developer's environment variables out of the settings under test."""
     with pytest.MonkeyPatch.context() as monkeypatch:
         for field_name in Settings.model_fields:
             monkeypatch.delenv(field_name.upper(), raising=False)
+        # Otherwise httpx and websocket-client would reach the tests' servers through HTTP_PROXY.
+        monkeypatch.setenv("no_proxy", "*")
         yield
 
 
@@ -38,7 +54,7 @@ def database_url(tmp_path_factory):
     try:
         storage = DirectoryStorage(tmp_path_factory.mktemp("media"))
         dependencies = Dependencies(FakeModel(), RecordingMailer(), storage, lambda: SIGN_IN_CODE)
-        app = create_app(Settings(database_url=url, secret_key=SECRET_KEY), dependencies)
+        app = create_app(build_settings(url), dependencies)
         with app.app_context():
             flask_migrate.upgrade()
             db.engine.dispose()
@@ -55,7 +71,7 @@ def settings_overrides():
 
 @pytest.fixture
 def settings(database_url, settings_overrides):
-    return Settings(**{"database_url": database_url, "secret_key": SECRET_KEY} | settings_overrides)
+    return build_settings(database_url, **settings_overrides)
 
 
 @pytest.fixture
@@ -101,6 +117,15 @@ def delete_all_rows():
     ]
     db.session.execute(text(";".join(f"DELETE FROM {table.name}" for table in reversed(tables))))
     db.session.commit()
+
+
+@pytest.fixture
+def clock():
+    """Starts at noon IST, so that no test crosses midnight by accident."""
+    today = get_current_time().astimezone(IST).date()
+    noon = datetime(today.year, today.month, today.day, 12, tzinfo=IST)
+    with time_machine.travel(noon.timestamp()) as clock:
+        yield clock
 
 
 @pytest.fixture

@@ -9,6 +9,7 @@ def build_production_environment(database_url, media_directory, **overrides):
         "PATH": os.environ["PATH"],
         **{name: value for name, value in os.environ.items() if name.startswith("PG")},
         "DATABASE_URL": database_url,
+        "DATABASE_TIMEOUT_SECONDS": "60",
         "SECRET_KEY": SECRET_KEY,
         "REDIS_URL": "redis://broker.invalid",
         "ASSISTANT_BASE_URL": "http://model.invalid/v1",

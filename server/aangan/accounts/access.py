@@ -6,7 +6,7 @@ from aangan.accounts.models import User
 from aangan.accounts.sessions import Caller, find_caller
 from aangan.api.errors import ForbiddenError, UnauthorizedError
 from aangan.api.operations import get_operation
-from aangan.database import db
+from aangan.database import db, enable_autocommit
 
 
 def authenticate_request() -> Caller:
@@ -25,6 +25,9 @@ def enforce_access() -> None:
     declaration = get_operation(current_app.view_functions[request.endpoint])
     if declaration.public:
         return
+    if request.method == "GET":
+        # Saves two of the four round trips of a cached list.
+        enable_autocommit()
     g.caller = authenticate_request()
     if declaration.role and g.caller.role is not declaration.role:
         raise ForbiddenError

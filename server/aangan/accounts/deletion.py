@@ -11,11 +11,12 @@ from aangan.database import db
 from aangan.media.models import Media
 from aangan.media.service import delete_media
 from aangan.quotes.service import withdraw_user_requests
-from aangan.vendors.ownership import lock_owned_vendor, unlink_owner
+from aangan.vendors.ownership import lock_owned_vendor, lock_ownership_changes, unlink_owner
 
 
 def delete_account(user_id: UUID) -> None:
     """Revoke every session, free the address, and end the user's dealings with other users."""
+    lock_ownership_changes()
     user = lock_active_user(user_id)
     if user is None:
         return

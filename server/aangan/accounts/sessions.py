@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, decode_token
@@ -10,17 +11,23 @@ from jwt import PyJWTError
 from sqlalchemy import bindparam, delete, select
 
 from aangan.accounts.models import AuthSession, User
+from aangan.catalog.models import CatalogVersion
 from aangan.clock import get_current_time
 from aangan.database import db
 from aangan.enums import Role
 
 SESSION_LIFETIME = timedelta(days=180)
+DECODED_TOKEN_CACHE_SIZE = 4096
 
 # Built once, because every request executes it.
 _CALLER_QUERY = (
-    select(User.id, User.role)
+    select(User.id, User.role, select(CatalogVersion.version).scalar_subquery())
     .join(AuthSession, AuthSession.user_id == User.id)
-    .where(AuthSession.id == bindparam("session_id"), User.deleted_at.is_(None))
+    .where(
+        AuthSession.id == bindparam("session_id"),
+        AuthSession.expires_at > bindparam("now"),
+        User.deleted_at.is_(None),
+    )
 )
 
 
@@ -29,6 +36,8 @@ class Caller:
     session_id: UUID
     user_id: UUID
     role: Role
+    # Read in the same statement, which saves each catalog request a round trip.
+    catalog_version: UUID
 
 
 def create_session_token(user: User) -> str:
@@ -43,11 +52,18 @@ def create_session_token(user: User) -> str:
 def find_caller(token: str) -> Caller | None:
     """Return None if `token` is malformed, forged, expired or revoked."""
     try:
-        session_id = UUID(decode_token(token)["sub"])
+        session_id = _decode_session_id(token)
     except (PyJWTError, JWTExtendedException, ValueError):
         return None
-    row = db.session.connection().execute(_CALLER_QUERY, {"session_id": session_id}).first()
+    parameters = {"session_id": session_id, "now": get_current_time()}
+    row = db.session.connection().execute(_CALLER_QUERY, parameters).first()
     return Caller(session_id, *row) if row else None
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_session_id(token: str) -> UUID:
+    """Only a verified token is cached. `_CALLER_QUERY` checks expiry and revocation each time."""
+    return UUID(decode_token(token)["sub"])
 
 
 def revoke_session(session_id: UUID) -> None:

@@ -64,7 +64,9 @@ def put_city(id: UUID, body: CityWrite) -> CitySchema:
 @blueprint.get("/templates")
 @curator_operation
 def list_templates() -> ConditionalJson[TemplateList]:
-    return ConditionalJson(TemplateList.model_validate({"items": catalog.load_templates()}))
+    return ConditionalJson.from_content(
+        TemplateList.model_validate({"items": catalog.load_templates()})
+    )
 
 
 @blueprint.put("/templates/<uuid:id>")
@@ -77,7 +79,9 @@ def put_template(id: UUID, body: TemplateWrite) -> TemplateSchema:
 @curator_operation
 def list_all_vendors() -> ConditionalJson[AdminVendorList]:
     """Every listing, including inactive ones."""
-    return ConditionalJson(AdminVendorList.model_validate({"items": vendors.load_vendors()}))
+    return ConditionalJson.from_content(
+        AdminVendorList.model_validate({"items": vendors.load_vendors()})
+    )
 
 
 @blueprint.put("/vendors/<uuid:id>")

@@ -13,7 +13,7 @@ from aangan.database import db
 from aangan.media.service import resolve_catalog_image_url
 from aangan.quotes.service import decline_open_requests
 from aangan.vendors.models import Vendor
-from aangan.vendors.ownership import link_owner, unlink_owner
+from aangan.vendors.ownership import link_owner, lock_ownership_changes, unlink_owner
 from aangan.vendors.service import find_owned_vendor_id
 
 UNKNOWN_ACCOUNT_MESSAGE = "No account has this ID"
@@ -43,7 +43,7 @@ def save_vendor(vendor_id: UUID, write: VendorWrite) -> Vendor:
 
 
 def set_vendor_owner(vendor_id: UUID, user_id: UUID) -> Vendor:
-    # Locks the user before the listing, in the same order as account deletion.
+    lock_ownership_changes()
     user = lock_active_user(user_id)
     vendor = _lock_existing_vendor(vendor_id)
     if user is None:
@@ -56,6 +56,7 @@ def set_vendor_owner(vendor_id: UUID, user_id: UUID) -> Vendor:
 
 
 def clear_vendor_owner(vendor_id: UUID) -> Vendor:
+    lock_ownership_changes()
     vendor = _lock_existing_vendor(vendor_id)
     unlink_owner(vendor)
     db.session.commit()

@@ -10,6 +10,7 @@ from aangan.api.operations import operation
 from aangan.catalog.models import Plant
 from aangan.catalog.service import require_catalog_items
 from aangan.sync.collection import RecordLimit, SyncedCollection
+from aangan.sync.listing import list_records
 from aangan.sync.schemas import SyncedDeletion
 
 blueprint = Blueprint("air_kits", __name__)
@@ -19,8 +20,7 @@ air_kits = SyncedCollection(AirKit, RecordLimit(100, "air kits"))
 @blueprint.get("/airkits")
 @operation()
 def list_air_kits() -> ConditionalJson[AirKitList]:
-    records = air_kits.list_records(get_caller().user_id)
-    return ConditionalJson(AirKitList.model_validate({"items": records}))
+    return list_records(AirKit, get_caller().user_id, AirKitList)
 
 
 @blueprint.put("/airkits/<uuid:id>")

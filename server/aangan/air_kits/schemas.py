@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Annotated
 from uuid import UUID
 
@@ -34,4 +35,4 @@ class AirKitSchema(ResponseSchema):
 
 
 class AirKitList(ResponseSchema):
-    items: list[AirKitSchema]
+    items: Iterable[AirKitSchema]

@@ -2,11 +2,13 @@
 
 import gzip
 import hashlib
-from functools import cached_property
-from typing import Generic, TypeVar
+from collections.abc import Callable
+from functools import cache
+from typing import Generic, Self, TypeVar
 
 from flask import Response, request
 from pydantic import BaseModel
+from pydantic_core import to_json
 
 GZIP_LEVEL = 6
 
@@ -14,15 +16,22 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 
 class ConditionalJson(Generic[SchemaT]):
-    """A serialized response body. An instance can be cached and reused across requests."""
+    """A response body and its ETag. An instance of `from_content` can serve many requests."""
 
-    def __init__(self, content: SchemaT) -> None:
-        self._body = content.model_dump_json().encode()
-        self._etag = hashlib.blake2b(self._body, digest_size=12).hexdigest()
+    def __init__(self, etag: str, load_body: Callable[[], bytes]) -> None:
+        self._etag = etag
+        self._load_body = load_body
+        self._load_gzip_body = cache(lambda: gzip.compress(load_body(), GZIP_LEVEL))
 
-    @cached_property
-    def _gzip_body(self) -> bytes:
-        return gzip.compress(self._body, GZIP_LEVEL)
+    @classmethod
+    def from_content(cls, content: SchemaT) -> Self:
+        body = to_json(content)
+        return cls(_compute_etag(body), lambda: body)
+
+    @classmethod
+    def from_version(cls, version: str, load_content: Callable[[], SchemaT]) -> Self:
+        """Call `load_content` only if the client does not have `version`."""
+        return cls(_compute_etag(version.encode()), lambda: to_json(load_content()))
 
     def create_response(self) -> Response:
         # The ETag is weak because the gzip and identity encodings share it.
@@ -31,5 +40,11 @@ class ConditionalJson(Generic[SchemaT]):
             return Response(status=304, headers=headers)
         if request.accept_encodings["gzip"]:
             headers["Content-Encoding"] = "gzip"
-            return Response(self._gzip_body, headers=headers, content_type="application/json")
-        return Response(self._body, headers=headers, content_type="application/json")
+            body = self._load_gzip_body()
+        else:
+            body = self._load_body()
+        return Response(body, headers=headers, content_type="application/json")
+
+
+def _compute_etag(content: bytes) -> str:
+    return hashlib.blake2b(content, digest_size=12).hexdigest()

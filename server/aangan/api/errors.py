@@ -62,6 +62,8 @@ class RateLimitedError(ApiError):
 def _render_api_error(error: ApiError) -> Response:
     body = ErrorResponse(code=error.code, message=error.message, field_errors=error.field_errors)
     response = Response(body.model_dump_json(), error.status, mimetype="application/json")
+    # A cache may otherwise store a 404, such as that of an image which is restored later.
+    response.headers["Cache-Control"] = "no-store"
     if error.status == 401:
         response.headers["WWW-Authenticate"] = "Bearer"
     return response

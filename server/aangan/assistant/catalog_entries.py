@@ -1,8 +1,10 @@
 """Converts materials and plants to the entries that ranking and prompts use."""
 
+from functools import lru_cache
+
 from aangan.assistant.household import Household
 from aangan.assistant.ranking import CatalogEntry
-from aangan.assistant.tokens import split_tokens
+from aangan.assistant.tokens import TOKEN_CACHE_SIZE, split_tokens
 from aangan.catalog.items import ListedCatalog
 from aangan.catalog.schemas import MaterialSchema, PlantSchema
 from aangan.enums import MaterialCategory, PlantCare, PlantLight
@@ -82,7 +84,7 @@ def build_plant_entry(plant: PlantSchema, household: Household) -> CatalogEntry:
         "pet-safe" if plant.pet_safe else "keep away from pets",
     ]
     topic_words = [PLANT_WORDS, LIGHT_WORDS[plant.light]]
-    fit_penalty = 0 if household.is_safe(plant) else UNSUITABLE_PENALTY
+    fit_penalty = 0 if household.is_plant_safe(plant) else UNSUITABLE_PENALTY
     if plant.pet_safe:
         topic_words.append(PET_SAFE_WORDS)
     if plant.care is PlantCare.EASY:
@@ -102,5 +104,6 @@ def build_plant_entry(plant: PlantSchema, household: Household) -> CatalogEntry:
     )
 
 
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
 def collect_tokens(*phrases: str) -> frozenset[str]:
     return frozenset(split_tokens(" ".join(phrases)))

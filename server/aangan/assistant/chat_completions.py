@@ -1,6 +1,7 @@
 """Client for the chat-completions protocol that llama.cpp, Ollama and vLLM serve."""
 
 import base64
+import re
 from concurrent.futures import ThreadPoolExecutor
 
 import httpx
@@ -9,7 +10,8 @@ from pydantic import BaseModel, Field, ValidationError
 from aangan.assistant.model import ModelError, Prompt
 
 MAX_REPLY_TOKENS = 700
-LOGGED_BODY_MAX_CHARACTERS = 300
+# A server without a reasoning parser leaves this block in the content, unclosed if it is cut off.
+REASONING_PATTERN = re.compile(r"<think>.*?(</think>|$)", re.DOTALL)
 
 
 class CompletionMessage(BaseModel):
@@ -85,15 +87,17 @@ def build_question_content(prompt: Prompt) -> str | list[dict[str, object]]:
 
 
 def parse_reply(response: httpx.Response) -> str:
-    body_excerpt = response.text[:LOGGED_BODY_MAX_CHARACTERS]
+    # The errors are logged, so they omit the body: it can quote the user's message.
     if not response.is_success:
-        raise ModelError(f"Model server returned status {response.status_code}: {body_excerpt!r}")
+        raise ModelError(f"Model server returned status {response.status_code}")
     try:
         completion = Completion.model_validate_json(response.content)
-    except ValidationError as error:
-        raise ModelError(f"Response body is not a chat completion: {body_excerpt!r}") from error
+    except ValidationError:
+        content_type = response.headers.get("Content-Type")
+        raise ModelError(f"Body of type {content_type!r} is not a chat completion") from None
+    content = REASONING_PATTERN.sub("", completion.choices[0].message.content or "")
     # PostgreSQL cannot store NUL in a text column.
-    reply = (completion.choices[0].message.content or "").replace("\x00", "").strip()
+    reply = content.replace("\x00", "").strip()
     if not reply:
         raise ModelError("choices[0].message.content is null or empty")
     return reply

@@ -12,7 +12,7 @@ from aangan.assistant.models import Message
 from aangan.assistant.prompt import build_chat_prompt
 from aangan.assistant.ranking import CatalogEntry, rank_entries
 from aangan.database import db
-from aangan.media.service import read_image
+from aangan.media.service import find_image
 from aangan.settings import get_settings
 
 MAX_HISTORY_EXCHANGES = 10
@@ -34,7 +34,8 @@ def load_chat_prompt(
         focus_item_ids=message.focus_item_ids,
         history=[Exchange(question.text, reply.text) for question, reply in reversed(exchanges)],
         question=message.text,
-        photo_jpeg=read_image(photo_id) if photo_id else None,
+        # A lost file must not fail every later message of the conversation.
+        photo_jpeg=find_image(photo_id) if photo_id else None,
         max_characters=get_settings().assistant_prompt_max_characters,
     )
 

@@ -28,7 +28,7 @@ class Household:
         budget_band = self.budget_band or BudgetBand.PREMIUM
         return BUDGET_BAND_ORDER.index(material.price_band) <= BUDGET_BAND_ORDER.index(budget_band)
 
-    def is_safe(self, plant: PlantSchema) -> bool:
+    def is_plant_safe(self, plant: PlantSchema) -> bool:
         return plant.pet_safe or not self.has_pets
 
 

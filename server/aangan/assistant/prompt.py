@@ -1,7 +1,7 @@
 """Builds the chat prompt within a character budget."""
 
-from collections.abc import Collection, Iterable, Sequence
-from itertools import accumulate
+from collections.abc import Callable, Collection, Iterable, Sequence
+from typing import TypeVar
 from uuid import UUID
 
 from aangan.api.language import Language
@@ -33,6 +33,8 @@ CATALOG_HEADING = "Catalog, most relevant first:"
 ENTRY_SEPARATOR = " | "
 PHOTO_ONLY_QUESTION = "What would you suggest for this room?"
 
+ItemT = TypeVar("ItemT")
+
 
 def build_chat_prompt(
     *,
@@ -62,7 +64,7 @@ def build_chat_prompt(
     budget -= sum(map(count_exchange_characters, recent_history))
 
     catalog_lines = select_lines(
-        [format_entry(entry, focused=entry.id in focus_item_ids) for entry in ranked_entries],
+        (format_entry(entry, focused=entry.id in focus_item_ids) for entry in ranked_entries),
         budget,
     )
     lines = [*rules, PRINCIPLES_HEADING, *principles, CATALOG_HEADING, *catalog_lines]
@@ -76,19 +78,27 @@ def format_entry(entry: CatalogEntry, *, focused: bool = False) -> str:
     return "- " + " ".join(ENTRY_SEPARATOR.join(fields).split())
 
 
-def select_lines(lines: Sequence[str], budget: int) -> Sequence[str]:
-    return lines[: count_within_budget((len(line) + 1 for line in lines), budget)]
+def select_lines(lines: Iterable[str], budget: int) -> list[str]:
+    return select_within_budget(lines, lambda line: count_line_characters([line]), budget)
 
 
 def select_recent_history(history: Sequence[Exchange], budget: int) -> tuple[Exchange, ...]:
     exchanges = [Exchange(item.question or PHOTO_ONLY_QUESTION, item.reply) for item in history]
-    count = count_within_budget(map(count_exchange_characters, reversed(exchanges)), budget)
-    return tuple(exchanges[len(exchanges) - count :])
+    newest_first = select_within_budget(reversed(exchanges), count_exchange_characters, budget)
+    return tuple(reversed(newest_first))
 
 
-def count_within_budget(sizes: Iterable[int], budget: int) -> int:
-    """Return the length of the longest prefix of `sizes` whose sum is at most `budget`."""
-    return sum(total <= budget for total in accumulate(sizes))
+def select_within_budget(
+    items: Iterable[ItemT], count_characters: Callable[[ItemT], int], budget: int
+) -> list[ItemT]:
+    """Return the longest prefix of `items` that has at most `budget` characters."""
+    selected_items = []
+    for item in items:
+        budget -= count_characters(item)
+        if budget < 0:
+            break
+        selected_items.append(item)
+    return selected_items
 
 
 def count_line_characters(lines: Iterable[str]) -> int:

@@ -6,6 +6,8 @@ import unicodedata
 # Latin and Devanagari runs are separate tokens, so a Hindi suffix does not alter an English name.
 # \w is unsuitable: it excludes Devanagari vowel signs.
 WORD_PATTERN = re.compile(r"[0-9a-z\u00df-\u024f]+|[\u0900-\u0963\u0966-\u097f]+")
+# The size of the caches of tokenized catalog text: enough for about 3,000 items.
+TOKEN_CACHE_SIZE = 16_384
 
 
 def split_tokens(text: str) -> list[str]:
@@ -18,5 +20,5 @@ def stem_word(word: str) -> str:
     """Map an English singular and its regular plural to one stem: lily and lilies to "lili"."""
     if len(word) <= 2:
         return word
-    stem = word if word.endswith("ss") else word.removesuffix("s")
-    return re.sub(r"y$", "i", stem.removesuffix("e"))
+    stem = (word if word.endswith("ss") else word.removesuffix("s")).removesuffix("e")
+    return stem.removesuffix("y") + "i" if stem.endswith("y") else stem

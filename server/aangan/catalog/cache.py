@@ -5,21 +5,16 @@ from functools import lru_cache, wraps
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
-
-from aangan.catalog.models import CatalogVersion
-from aangan.database import db
+from aangan.accounts.access import get_caller
 
 ValueT = TypeVar("ValueT")
-
-_VERSION_QUERY = select(CatalogVersion.version)
 
 
 def cache_by_catalog_version(load_value: Callable[[], ValueT]) -> Callable[[], ValueT]:
     """Reuse the result of `load_value` until cities, materials, plants or styles change.
 
-    Each call reads the version from the database, so every process sees an edit at once. The
-    result is shared between threads and must not contain ORM instances.
+    Requires an authenticated request, whose session query reads the version: every process sees
+    an edit at once. The result is shared between threads and must not contain ORM instances.
     """
 
     @lru_cache(maxsize=1)
@@ -28,6 +23,6 @@ def cache_by_catalog_version(load_value: Callable[[], ValueT]) -> Callable[[], V
 
     @wraps(load_value)
     def get_value() -> ValueT:
-        return load_for_version(db.session.connection().execute(_VERSION_QUERY).scalar_one())
+        return load_for_version(get_caller().catalog_version)
 
     return get_value

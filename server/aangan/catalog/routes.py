@@ -19,21 +19,21 @@ blueprint = Blueprint("catalog", __name__)
 @cache_by_catalog_version
 def list_cities() -> ConditionalJson[CityList]:
     cities = db.session.scalars(select(City).order_by(City.name))
-    return ConditionalJson(CityList.model_validate({"items": cities}))
+    return ConditionalJson.from_content(CityList.model_validate({"items": cities}))
 
 
 @blueprint.get("/materials")
 @operation()
 @cache_by_catalog_version
 def list_materials() -> ConditionalJson[MaterialList]:
-    return ConditionalJson(MaterialList(items=load_materials()))
+    return ConditionalJson.from_content(MaterialList(items=load_materials()))
 
 
 @blueprint.get("/plants")
 @operation()
 @cache_by_catalog_version
 def list_plants() -> ConditionalJson[PlantList]:
-    return ConditionalJson(PlantList(items=load_plants()))
+    return ConditionalJson.from_content(PlantList(items=load_plants()))
 
 
 @blueprint.get("/styles")
@@ -41,4 +41,4 @@ def list_plants() -> ConditionalJson[PlantList]:
 @cache_by_catalog_version
 def list_styles() -> ConditionalJson[StyleList]:
     styles = db.session.scalars(select(Style).order_by(Style.name, Style.id))
-    return ConditionalJson(StyleList.model_validate({"items": styles}))
+    return ConditionalJson.from_content(StyleList.model_validate({"items": styles}))

@@ -10,6 +10,7 @@ from aangan.catalog.service import require_catalog_items
 from aangan.estimates.models import Estimate
 from aangan.estimates.schemas import EstimateList, EstimateSchema, EstimateWrite
 from aangan.sync.collection import RecordLimit, SyncedCollection
+from aangan.sync.listing import list_records
 from aangan.sync.schemas import SyncedDeletion
 
 blueprint = Blueprint("estimates", __name__)
@@ -19,8 +20,7 @@ estimates = SyncedCollection(Estimate, RecordLimit(200, "estimates"))
 @blueprint.get("/estimates")
 @operation()
 def list_estimates() -> ConditionalJson[EstimateList]:
-    records = estimates.list_records(get_caller().user_id)
-    return ConditionalJson(EstimateList.model_validate({"items": records}))
+    return list_records(Estimate, get_caller().user_id, EstimateList)
 
 
 @blueprint.put("/estimates/<uuid:id>")

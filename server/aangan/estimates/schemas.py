@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Annotated
 from uuid import UUID
 
@@ -62,4 +63,4 @@ class EstimateSchema(ResponseSchema):
 
 
 class EstimateList(ResponseSchema):
-    items: list[EstimateSchema]
+    items: Iterable[EstimateSchema]

@@ -11,6 +11,7 @@ from aangan.enums import ItemType
 from aangan.favorites.models import Favorite
 from aangan.favorites.schemas import FavoriteList, FavoriteSchema, FavoriteWrite
 from aangan.sync.collection import SyncedCollection
+from aangan.sync.listing import list_records
 from aangan.sync.schemas import SyncedDeletion
 
 blueprint = Blueprint("favorites", __name__)
@@ -20,8 +21,7 @@ favorites = SyncedCollection(Favorite)
 @blueprint.get("/favorites")
 @operation()
 def list_favorites() -> ConditionalJson[FavoriteList]:
-    records = favorites.list_records(get_caller().user_id)
-    return ConditionalJson(FavoriteList.model_validate({"items": records}))
+    return list_records(Favorite, get_caller().user_id, FavoriteList)
 
 
 @blueprint.put("/favorites/<item_type>/<uuid:item_id>")

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from uuid import UUID
 
 from aangan.api.schemas import ResponseSchema, Timestamp
@@ -16,4 +17,4 @@ class FavoriteSchema(ResponseSchema):
 
 
 class FavoriteList(ResponseSchema):
-    items: list[FavoriteSchema]
+    items: Iterable[FavoriteSchema]

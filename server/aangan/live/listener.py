@@ -10,15 +10,15 @@ from flask import Flask
 from aangan.database import db
 from aangan.live.clients import ClientRegistry
 from aangan.live.publishing import QUOTE_CHANNEL
+from aangan.settings import get_settings
 
 SESSION_CHECK_INTERVAL_SECONDS = 5
 RECONNECT_DELAY_SECONDS = 1
-CONNECT_TIMEOUT_SECONDS = 5
 KEEPALIVE_SECONDS = 10
 
 
 class ChangeListener:
-    """Starts with the first socket, so API workers, jobs and commands hold no LISTEN connection."""
+    """Starts with the first socket, so that creating the application opens no connection."""
 
     def __init__(self, app: Flask, clients: ClientRegistry) -> None:
         self._app = app
@@ -32,7 +32,7 @@ class ChangeListener:
             if self._thread is None:
                 self._thread = Thread(target=self._relay_forever, name="listener", daemon=True)
                 self._thread.start()
-        self._has_listened.wait(CONNECT_TIMEOUT_SECONDS)
+        self._has_listened.wait(get_settings().database_timeout_seconds)
 
     def _relay_forever(self) -> None:
         while True:
@@ -46,11 +46,12 @@ class ChangeListener:
     def _open_connection(self) -> psycopg.Connection:
         with self._app.app_context():
             url = db.engine.url.set(drivername="postgresql")
+            timeout_seconds = get_settings().database_timeout_seconds
         # The connection only receives, so only TCP keepalives can detect a lost server.
         return psycopg.connect(
             url.render_as_string(hide_password=False),
             autocommit=True,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
+            connect_timeout=timeout_seconds,
             keepalives_idle=KEEPALIVE_SECONDS,
             keepalives_interval=KEEPALIVE_SECONDS,
         )

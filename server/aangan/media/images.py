@@ -1,6 +1,7 @@
 """Decodes untrusted images and re-encodes them without metadata."""
 
 from io import BytesIO
+from threading import Lock
 
 from PIL import Image, ImageOps
 
@@ -15,6 +16,9 @@ CATALOG_IMAGE_QUALITY = 82
 THUMBNAIL_QUALITY = 60
 # A lower value leaves visible bands in soft shadows.
 THUMBNAIL_ALPHA_QUALITY = 80
+
+# A PNG or WebP of 100 KB can decode to hundreds of MB, so a process decodes one image at a time.
+_decode_lock = Lock()
 
 
 def encode_chat_photo(content: bytes) -> bytes:
@@ -46,16 +50,25 @@ def _decode_image(content: bytes, max_edge_pixels: int) -> Image.Image:
             # Only the header has been read so far.
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            # A JPEG decodes at a reduced scale, which saves time and memory.
-            source.draft(None, (max_edge_pixels, max_edge_pixels))
-            ImageOps.exif_transpose(source, in_place=True)
-            image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+            with _decode_lock:
+                image = _load_scaled_pixels(source, max_edge_pixels)
+                source.close()
+        ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError:
         raise PayloadTooLargeError("Choose a photo of at most 40 megapixels") from None
     except Exception:
         # Pillow's parsers raise unrelated types on corrupt input, such as IndexError for EXIF.
         raise ApiError(422, "invalid_image", "Choose a JPEG, PNG or WebP photo") from None
     image.info.clear()
+    return image
+
+
+def _load_scaled_pixels(source: Image.Image, max_edge_pixels: int) -> Image.Image:
+    # A JPEG decodes at a reduced scale, which saves time and memory.
+    source.draft(None, (max_edge_pixels, max_edge_pixels))
+    source.load()
+    mode = "RGBA" if source.has_transparency_data else "RGB"
+    image = source if source.mode == mode else source.convert(mode)
     scale = min(1, max_edge_pixels / max(image.size))
     width, height = (max(1, round(edge * scale)) for edge in image.size)
     return image.resize((width, height), Image.Resampling.LANCZOS)

@@ -35,6 +35,8 @@ def get_media(id: UUID, query: MediaQuery) -> Response:
     if media is None:
         raise NotFoundError
     if media.purpose is MediaPurpose.CATALOG:
+        # Release the pooled connection: a first request for a thumbnail encodes it.
+        db.session.close()
         return Response(
             read_catalog_image(id, query.size),
             content_type="image/webp",

@@ -30,6 +30,9 @@ def store_upload(content: bytes, purpose: MediaPurpose, uploader_id: UUID) -> Me
         raise PayloadTooLargeError("Choose a photo of at most 10 MB")
     if purpose is MediaPurpose.CHAT:
         _enforce_upload_limit(uploader_id)
+    # Release the pooled connection: encoding can wait for other requests' images.
+    db.session.close()
+    if purpose is MediaPurpose.CHAT:
         encoded = encode_chat_photo(content)
         media = Media(id=uuid4(), purpose=purpose, owner_user_id=uploader_id)
     else:
@@ -42,8 +45,12 @@ def store_upload(content: bytes, purpose: MediaPurpose, uploader_id: UUID) -> Me
     return media
 
 
+def find_image(media_id: UUID) -> bytes | None:
+    return get_dependencies().media_storage.read(get_storage_key(media_id))
+
+
 def read_image(media_id: UUID) -> bytes:
-    content = get_dependencies().media_storage.read(get_storage_key(media_id))
+    content = find_image(media_id)
     if content is None:
         raise NotFoundError
     return content

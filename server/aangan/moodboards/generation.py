@@ -80,7 +80,7 @@ def build_plant_pool(
 ) -> list[PlantSchema]:
     """Return the template's eligible plants, extended from the catalog to `min_count`."""
     plants = sorted(
-        filter(household.is_safe, catalog.plants),
+        filter(household.is_plant_safe, catalog.plants),
         key=lambda plant: (not is_light_suited(plant, room_type), plant.care is not PlantCare.EASY),
     )
     if template:

@@ -10,6 +10,7 @@ from aangan.catalog.service import require_catalog_items
 from aangan.moodboards.models import Moodboard
 from aangan.moodboards.schemas import MoodboardList, MoodboardSchema, MoodboardWrite
 from aangan.sync.collection import RecordLimit, SyncedCollection
+from aangan.sync.listing import list_records
 from aangan.sync.schemas import SyncedDeletion
 
 blueprint = Blueprint("moodboards", __name__)
@@ -19,8 +20,7 @@ moodboards = SyncedCollection(Moodboard, RecordLimit(200, "moodboards"))
 @blueprint.get("/moodboards")
 @operation()
 def list_moodboards() -> ConditionalJson[MoodboardList]:
-    records = moodboards.list_records(get_caller().user_id)
-    return ConditionalJson(MoodboardList.model_validate({"items": records}))
+    return list_records(Moodboard, get_caller().user_id, MoodboardList)
 
 
 @blueprint.put("/moodboards/<uuid:id>")

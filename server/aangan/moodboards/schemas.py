@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import Annotated
 from uuid import UUID
 
@@ -41,4 +42,4 @@ class MoodboardSchema(ResponseSchema):
 
 
 class MoodboardList(ResponseSchema):
-    items: list[MoodboardSchema]
+    items: Iterable[MoodboardSchema]

@@ -29,7 +29,7 @@ blueprint = Blueprint("quotes", __name__)
 @operation()
 def list_quotes(query: PageQuery) -> ConditionalJson[QuoteRequestPage]:
     """The requests that the caller sent, newest first."""
-    return ConditionalJson(queries.load_homeowner_page(get_caller().user_id, query))
+    return ConditionalJson.from_content(queries.load_homeowner_page(get_caller().user_id, query))
 
 
 @blueprint.post("/quotes")
@@ -51,7 +51,7 @@ def get_quote_counts() -> QuoteCounts:
 @operation()
 def list_inbox(query: InboxQuery) -> ConditionalJson[InboxPage]:
     """The requests to the caller's listing, newest first. `status` is a comma-separated list."""
-    return ConditionalJson(queries.load_inbox_page(get_caller().user_id, query))
+    return ConditionalJson.from_content(queries.load_inbox_page(get_caller().user_id, query))
 
 
 @blueprint.get("/quotes/inbox/<uuid:id>")

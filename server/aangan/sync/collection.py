@@ -1,12 +1,12 @@
 """Last-write-wins storage for favorites, air kits, estimates and moodboards."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, inspect, select
+from sqlalchemy import func, select
 
 from aangan.api.errors import ApiError, NotFoundError
 from aangan.database import acquire_transaction_lock, db
@@ -37,13 +37,6 @@ class SyncedCollection(Generic[RecordT]):
 
     model: type[RecordT]
     limit: RecordLimit | None = None
-
-    def list_records(self, user_id: UUID) -> Sequence[RecordT]:
-        return db.session.scalars(
-            select(self.model)
-            .where(self.model.user_id == user_id)
-            .order_by(self.model.updated_at.desc(), *inspect(self.model).primary_key)
-        ).all()
 
     def put_record(self, user_id: UUID, key: PrimaryKey, write: SyncedWrite) -> RecordT:
         """Create or replace the record. The fields of `write` are the model's column names."""

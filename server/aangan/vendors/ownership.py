@@ -5,10 +5,19 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from aangan.accounts.models import User
-from aangan.database import db
+from aangan.database import acquire_transaction_lock, db
 from aangan.enums import Role
 from aangan.quotes.service import decline_open_requests
 from aangan.vendors.models import Vendor
+
+
+def lock_ownership_changes() -> None:
+    """Call first in a transaction that can change a link.
+
+    Account deletion locks a user and then a listing, and unlinking locks them in the opposite
+    order. Without this lock, the two can deadlock.
+    """
+    acquire_transaction_lock("vendor-ownership")
 
 
 def lock_owned_vendor(user_id: UUID) -> Vendor | None:

@@ -17,7 +17,7 @@ def list_vendors(query: VendorQuery) -> ConditionalJson[VendorPage]:
 
     `category` is a comma-separated list, of which a vendor must have at least one.
     """
-    return ConditionalJson(search_vendors(query))
+    return ConditionalJson.from_content(search_vendors(query))
 
 
 @blueprint.get("/vendors/<uuid:id>")

@@ -1,4 +1,5 @@
 from collections import Counter
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -150,3 +151,14 @@ def test_vendor_list_statement_count_is_independent_of_row_count(curator_client)
         create_vendor(city=create_city(f"City {index}"))
 
     assert count_statements() == initial_count
+
+
+def test_unlinking_concurrent_with_owner_deletion_never_deadlocks(curator_client):
+    statuses = set()
+    for _ in range(10):
+        owner = create_user()
+        unlink = partial(curator_client.delete, f"/admin/vendors/{create_vendor(owner).id}/owner")
+        responses = run_concurrently([unlink, partial(create_client(owner).delete, "/me")])
+        statuses.add(tuple(response.status_code for response in responses))
+
+    assert statuses == {(200, 204)}

@@ -3,9 +3,12 @@ import socket
 import pytest
 from sqlalchemy import text
 
+from aangan.api.errors import ForbiddenError
 from aangan.api.operations import operation
 from aangan.app import create_app
 from aangan.database import db
+from tests.factories import create_user
+from tests.support import create_client
 
 
 @pytest.mark.parametrize(
@@ -29,6 +32,7 @@ def test_oversized_json_body_returns_413(anonymous_client):
     ("method", "path", "expected_status", "expected_code"),
     [
         ("GET", "/unknown", 404, "not_found"),
+        ("GET", "/socket.io/?EIO=4&transport=polling", 404, "not_found"),
         ("PUT", "/estimates/not-a-uuid", 404, "not_found"),
         ("DELETE", "/materials", 405, "method_not_allowed"),
     ],
@@ -82,3 +86,23 @@ def test_pool_replaces_terminated_connections(client):
 
     assert any(terminated_connections)
     assert client.get("/me").status_code == 200
+
+
+def test_error_response_is_not_cacheable(anonymous_client):
+    assert anonymous_client.get("/unknown").headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("settings_overrides", [{"database_pool_size": 1}])
+def test_write_after_read_on_the_same_pooled_connection_is_atomic(app):
+    @app.post("/partial-write")
+    @operation()
+    def write_then_fail() -> None:
+        db.session.execute(text("UPDATE users SET display_name = 'Uncommitted'"))
+        raise ForbiddenError
+
+    client = create_client(create_user(display_name="Meera"))
+    client.get("/me")
+
+    client.post("/partial-write")
+
+    assert client.get("/me").json["displayName"] == "Meera"

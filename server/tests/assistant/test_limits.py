@@ -1,11 +1,10 @@
 import time
 from collections import Counter
-from datetime import datetime, timedelta
+from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
 import pytest
-import time_machine
 
 from aangan.assistant.model_calls import IST
 from aangan.clock import get_current_time
@@ -14,14 +13,7 @@ from tests.assistant.support import build_message, create_conversation, list_mes
 from tests.factories import build_moodboard, create_user
 from tests.support import create_client, run_concurrently
 
-
-@pytest.fixture(autouse=True)
-def clock():
-    """Starts at noon IST, so that no test crosses midnight by accident."""
-    today = get_current_time().astimezone(IST).date()
-    noon = datetime(today.year, today.month, today.day, 12, tzinfo=IST)
-    with time_machine.travel(noon.timestamp()) as clock:
-        yield clock
+pytestmark = pytest.mark.usefixtures("clock")
 
 
 def send_messages(client, conversation_id, count):

@@ -1,3 +1,4 @@
+import shutil
 from datetime import timedelta
 from functools import partial
 
@@ -75,6 +76,13 @@ def test_prompt_holds_only_latest_photo_as_jpeg(client, conversation_id, assista
 
     assert assistant_model.prompts[-1].photo_jpeg == client.get(photo_url).data
     assert assistant_model.prompts[-1].photo_jpeg.startswith(b"\xff\xd8\xff")
+
+
+def test_conversation_continues_after_photo_file_is_lost(client, conversation_id, media_directory):
+    send_message(client, conversation_id, build_message(photoUrl=upload_image(client).json["url"]))
+    shutil.rmtree(media_directory)
+
+    assert send_message(client, conversation_id).status_code == 200
 
 
 def test_rejects_photo_of_another_user(client, other_client, conversation_id, assistant_model):

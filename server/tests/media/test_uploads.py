@@ -1,10 +1,11 @@
 import random
+import time
 from io import BytesIO
 
 import pytest
 from PIL import ExifTags, Image
 
-from tests.support import encode_image, upload_image
+from tests.support import encode_image, run_concurrently, upload_image
 
 HEIC_BYTES = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic" + bytes(200)
 
@@ -135,3 +136,21 @@ def test_upload_without_file_returns_field_error(client, form):
 def test_daily_upload_limit_is_per_user(client, other_client):
     assert [upload_image(client).status_code for _ in range(3)] == [201, 201, 429]
     assert upload_image(other_client).status_code == 201
+
+
+def test_concurrent_uploads_are_decoded_one_at_a_time(client, monkeypatch):
+    resize = Image.Image.resize
+    active_images, overlap_counts = [], []
+
+    def resize_slowly(image, *arguments):
+        active_images.append(image)
+        time.sleep(0.05)
+        overlap_counts.append(len(active_images))
+        active_images.pop()
+        return resize(image, *arguments)
+
+    monkeypatch.setattr(Image.Image, "resize", resize_slowly)
+
+    run_concurrently([lambda: upload_image(client)] * 4)
+
+    assert overlap_counts == [1, 1, 1, 1]

@@ -94,6 +94,7 @@ def test_board_saves_without_note_when_model_is_down(client, style, assistant_mo
     assert (response.status_code, response.json["notes"]) == (200, None)
 
 
+@pytest.mark.usefixtures("clock")
 def test_notes_have_own_daily_limit(client, style):
     statuses = [request_note(client, style).status_code for _ in range(31)]
 
