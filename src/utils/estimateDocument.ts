@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import i18next, { t } from 'i18next';
 
 import { colors } from '@/config/theme';
 import {
@@ -130,7 +130,7 @@ function buildFact(label: string, value: string): Html {
 }
 
 function buildLineRow(line: EstimateLine): Html {
-  const surface = i18next.t(`enums.surface.${line.surface}`);
+  const surface = t(`enums.surface.${line.surface}`);
   const details = [surface, formatQuantity(line.areaSqft, 'sqft'), formatCarbon(calculateCarbonKg([line]))];
   return html`<tr>
     <td><b>${line.materialName}</b><small>${details.join(' · ')}</small></td>
@@ -141,7 +141,6 @@ function buildLineRow(line: EstimateLine): Html {
 }
 
 function buildCostTable({ lines, totalLowInr, totalHighInr }: EstimateContent): Html {
-  const { t } = i18next;
   const labour = calculateLabour(lines);
   return html`<table>
     <thead>
@@ -168,9 +167,8 @@ function buildCostTable({ lines, totalLowInr, totalHighInr }: EstimateContent): 
 
 /** A one-page A4 document in the app's language. */
 export function buildEstimateHtml(estimate: NamedEstimate, lengthUnit: LengthUnit, date: Date): string {
-  const { t, language } = i18next;
   return html`<!doctype html>
-    <html lang="${language}">
+    <html lang="${i18next.language}">
       <head>
         <meta charset="utf-8" />
         <title>${estimate.name}</title>
@@ -206,7 +204,7 @@ export function buildEstimateHtml(estimate: NamedEstimate, lengthUnit: LengthUni
 
 /** `Guest bedroom estimate.pdf`. Keeps only letters and digits of the name, which every file system and URI accepts. */
 export function buildEstimateFileName(name: string): string {
-  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [i18next.t('common.appName')];
+  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [t('common.appName')];
   const safeName = [...words.join(' ')].slice(0, MAX_FILE_NAME_CODE_POINTS).join('').trim();
-  return `${i18next.t('estimates.pdf.fileName', { name: safeName })}.pdf`;
+  return `${t('estimates.pdf.fileName', { name: safeName })}.pdf`;
 }

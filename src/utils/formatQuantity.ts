@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { calculateContractorRange, calculateUnitsToBuy } from '@/domain/estimate';
 import type { EstimateLine, MaterialUnit } from '@/types/api';
@@ -8,7 +8,7 @@ import { formatNumber, formatPriceRange, formatRupeeRange } from './formatNumber
 /** `142.1 sqft`, `10.6 litres`, `1 piece`. */
 export function formatQuantity(unitCount: number, unit: MaterialUnit): string {
   const quantity = formatNumber(unitCount, 1);
-  return i18next.t(`estimates.quantity.${unit}`, { count: Number(unitCount.toFixed(1)), quantity });
+  return t(`estimates.quantity.${unit}`, { count: Number(unitCount.toFixed(1)), quantity });
 }
 
 /** As formatQuantity, with litres and pieces rounded up: `11 litres`. */
@@ -18,9 +18,9 @@ export function formatQuantityToBuy(line: Pick<EstimateLine, 'unit' | 'unitsNeed
 
 /** `₹60–150 per sqft`. */
 export function formatUnitRate(item: Pick<EstimateLine, 'unit' | 'priceMinInr' | 'priceMaxInr'>): string {
-  return i18next.t('estimates.unitRate', {
+  return t('estimates.unitRate', {
     price: formatPriceRange(item.priceMinInr, item.priceMaxInr),
-    unit: i18next.t(`enums.unit.${item.unit}`),
+    unit: t(`enums.unit.${item.unit}`),
   });
 }
 

@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { convertToFeetAndInches, type LengthUnit, type RoomSize } from '@/domain/roomSize';
 
@@ -9,8 +9,8 @@ export type FloorOrRoomSize = Omit<RoomSize, 'heightM'> & Partial<RoomSize>;
 /** `10 ft 7 in`, or `12 ft`, with no-break spaces. */
 export function formatFeetAndInches(valueM: number): string {
   const { feet, inches } = convertToFeetAndInches(valueM);
-  const inchWords = inches === 0 ? [] : [inches, i18next.t('estimates.units.inches')];
-  return [feet, i18next.t('estimates.units.feet'), ...inchWords].join('\u00A0');
+  const inchWords = inches === 0 ? [] : [inches, t('estimates.units.inches')];
+  return [feet, t('estimates.units.feet'), ...inchWords].join('\u00A0');
 }
 
 /** `4 × 3 m` or `10 ft 7 in × 12 ft`; with `heightM`, the height comes third. */
@@ -18,5 +18,5 @@ export function formatRoomSize({ lengthM, widthM, heightM }: FloorOrRoomSize, un
   const valuesM = heightM === undefined ? [lengthM, widthM] : [lengthM, widthM, heightM];
   if (unit === 'feet') return valuesM.map(formatFeetAndInches).join(' × ');
   const metresText = valuesM.map((valueM) => formatNumber(valueM, 2)).join(' × ');
-  return `${metresText} ${i18next.t('estimates.units.metres')}`;
+  return `${metresText} ${t('estimates.units.metres')}`;
 }

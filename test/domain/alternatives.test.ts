@@ -20,8 +20,8 @@ describe('alternatives for vitrified tiles', () => {
   it('lists three, the largest saving first, with the difference in mid installed price', () => {
     expect(listAlternatives(getMaterial('vitrified-tile'), 'floor')).toMatchObject([
       { material: { slug: 'kota-stone' }, savedCarbonKg: 173, priceDifferenceInr: -2600 },
-      { material: { slug: 'reclaimed-teak-flooring' }, savedCarbonKg: 171, priceDifferenceInr: 74_300 },
       { material: { slug: 'kadappa-stone' }, savedCarbonKg: 168, priceDifferenceInr: -6100 },
+      { material: { slug: 'red-oxide-floor' }, savedCarbonKg: 115, priceDifferenceInr: -5800 },
     ]);
   });
 

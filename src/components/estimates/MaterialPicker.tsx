@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { CategoryChips } from '@/components/catalog/CategoryChips';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
@@ -110,15 +110,7 @@ function SurfaceMaterials({ surface, roomType, lines, isKeyboardVisible, onSelec
           className="mx-5"
         />
         {categories.length > 1 && !isKeyboardVisible && (
-          <ChipRow
-            label={t('materials.category')}
-            options={[
-              { value: null, label: t('common.all') },
-              ...categories.map((value) => ({ value, label: t(`enums.category.${value}`) })),
-            ]}
-            value={category}
-            onChange={setCategory}
-          />
+          <CategoryChips categories={categories} value={category} onChange={setCategory} />
         )}
       </View>
       {materials.length === 0 ? (
