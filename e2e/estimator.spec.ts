@@ -11,7 +11,7 @@ import { expect, getButton, getText, openApp, test } from './support/fixtures';
 
 const listEstimates = async (session) => (await session.call('GET', '/estimates')).items;
 
-test('a 4 × 3 m floor at ₹80–120 per sqft is 129.2 sqft and totals ₹14,200 – ₹21,300', async ({
+test('acceptance check 2: a 4 × 3 m floor at ₹80–120 per sqft is 129.2 sqft and totals ₹14,200 – ₹21,300', async ({
   page,
   homeowner,
 }) => {
@@ -29,7 +29,10 @@ test('a 4 × 3 m floor at ₹80–120 per sqft is 129.2 sqft and totals ₹14,20
     .toMatchObject([{ name: 'Hall', totalLowInr: 14_200, totalHighInr: 21_300 }]);
 });
 
-test('a height of 8 m shows an inline error and disables Save', async ({ page, homeowner }) => {
+test('acceptance check 3: a height of 8 m shows an inline error and disables Save', async ({
+  page,
+  homeowner,
+}) => {
   await openApp(page, homeowner, '/estimates/new');
   await fillRoomSize(page, '4', '3');
   await addMaterial(page, 'Kota stone');
