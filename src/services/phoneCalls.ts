@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { formatPhoneNumber } from '@/domain/phoneNumber';
 
@@ -8,6 +8,6 @@ import { showErrorToast } from './toast';
 /** Opens the dialer. A device without one shows the number instead. */
 export function dialPhoneNumber(phoneNumber: string): void {
   openURL(`tel:${phoneNumber}`).catch(() =>
-    showErrorToast(i18next.t('vendors.callFailed', { phoneNumber: formatPhoneNumber(phoneNumber) })),
+    showErrorToast(t('vendors.callFailed', { phoneNumber: formatPhoneNumber(phoneNumber) })),
   );
 }

@@ -62,7 +62,11 @@ export function InboxRequestDetail({ request, onRefresh }: InboxRequestDetailPro
         </Text>
         {estimateSnapshot && <SnapshotCard snapshot={estimateSnapshot} />}
         {(form.isEditing || status === 'quoted') && <SectionHeader title={t('quotes.reply.title')} />}
-        {form.isEditing ? <ReplyFields control={form.control} /> : <ReplyPanel request={request} />}
+        {form.isEditing ? (
+          <ReplyFields control={form.control} autoFocus={form.isCorrecting} />
+        ) : (
+          <ReplyPanel request={request} />
+        )}
       </ScreenScroll>
       {form.isEditing && (
         <Footer>

@@ -16,7 +16,12 @@ function formatAmountText(text: string): string {
   return amountInr === null ? text : formatNumber(amountInr);
 }
 
-export function ReplyFields({ control }: { control: Control<ReplyFormValues> }) {
+interface ReplyFieldsProps {
+  control: Control<ReplyFormValues>;
+  autoFocus: boolean;
+}
+
+export function ReplyFields({ control, autoFocus }: ReplyFieldsProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -28,6 +33,7 @@ export function ReplyFields({ control }: { control: Control<ReplyFormValues> }) 
             ref={field.ref}
             label={t('quotes.reply.amount')}
             prefix="₹"
+            autoFocus={autoFocus}
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 interface PartyRowProps {
   name: string;
   caption: string;
-  /** Shown at the end of the row. */
+  /** Shown at the end of the row, or below the caption when the row is narrow. */
   children?: ReactNode;
 }
 
@@ -16,13 +16,15 @@ export function PartyRow({ name, caption, children }: PartyRowProps) {
   return (
     <View className="flex-row items-center gap-3">
       <Avatar name={name} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">{name}</Text>
-        <Text variant="caption" tone="muted">
-          {caption}
-        </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="shrink grow basis-[140px] gap-0.5">
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        </View>
+        {children}
       </View>
-      {children}
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function VendorDetail({ vendor, estimateId }: { vendor: Vendor; estimateI
 
   return (
     <HeroScreen
-      hero={<VendorPictures vendor={vendor} fullSize className="h-[260px]" />}
+      hero={<VendorPictures vendor={vendor} fullSize className="aspect-[3/2] w-full" />}
       footer={
         <Footer>
           <Button {...(isOwnListing ? inboxAction : homeownerAction)} className="flex-1" />

@@ -8,7 +8,7 @@ import type { Vendor } from '@/types/api';
 
 interface VendorPicturesProps {
   vendor: Vendor;
-  /** Height and corner radius. */
+  /** Size and corner radius. */
   className: string;
   fullSize?: boolean;
 }
