@@ -22,7 +22,10 @@ async function sendRequestForm(page) {
 
 const listRequests = async (homeowner) => (await homeowner.call('GET', '/quotes')).items;
 
-test('a second request to a vendor with an open request is blocked', async ({ page, homeowner }) => {
+test('acceptance check 10: a second request to a vendor with an open request is blocked', async ({
+  page,
+  homeowner,
+}) => {
   const { listing } = await createVendor(LISTING);
   await openApp(page, homeowner, `/vendors/${listing.id}`);
   await sendRequestForm(page);
@@ -38,7 +41,7 @@ test('a second request to a vendor with an open request is blocked', async ({ pa
   expect(await listRequests(homeowner)).toHaveLength(1);
 });
 
-test('a reply of ₹45,000 appears on the homeowner’s open screen', async ({
+test('acceptance check 11: a reply of ₹45,000 appears on the homeowner’s open screen', async ({
   page,
   secondDevice,
   homeowner,
