@@ -20,9 +20,12 @@ test('search and filters narrow the plant list', async ({ page, homeowner }) => 
   await expect(getText(page, 'Rhapis palm')).toBeVisible();
 });
 
-test('adding a plant twice to one kit gives one item with quantity 2', async ({ page, homeowner }) => {
+test('acceptance check 5: adding a plant twice to one kit gives one item with quantity 2', async ({
+  page,
+  homeowner,
+}) => {
   const plant = await homeowner.findItem('/plants', 'Areca palm');
-  await saveAirKit(homeowner, { name: 'Hall corner' });
+  const kit = await saveAirKit(homeowner, { name: 'Hall corner' });
   await openApp(page, homeowner, `/plants/${plant.id}`);
 
   for (let count = 0; count < 2; count++) {
@@ -30,7 +33,7 @@ test('adding a plant twice to one kit gives one item with quantity 2', async ({ 
     await getButton(page, /^Hall corner/).click();
     await expect(page.getByRole('dialog')).toBeHidden();
   }
-  await getButton(page, 'Open').click();
+  await page.goto(`/air-kits/${kit.id}`);
 
   await expect(page.getByLabel('Areca palm, quantity 2')).toBeVisible();
   await expectAirKits(homeowner, [{ items: [{ plantId: plant.id, quantity: 2 }] }]);

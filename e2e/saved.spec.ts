@@ -21,7 +21,10 @@ function waitUntilCached(page, listPaths) {
   );
 }
 
-test('every Saved tab of a new account shows its empty prompt', async ({ page, homeowner }) => {
+test('acceptance check 1: every Saved tab of a new account shows its empty prompt', async ({
+  page,
+  homeowner,
+}) => {
   await openApp(page, homeowner);
   await openSaved(page);
   await expectSavedTexts(page, {
@@ -33,7 +36,7 @@ test('every Saved tab of a new account shows its empty prompt', async ({ page, h
   });
 });
 
-test('a favorite survives a restart and appears on a second device', async ({
+test('acceptance check 4: a favorite survives a restart and appears on a second device', async ({
   page,
   secondDevice,
   homeowner,

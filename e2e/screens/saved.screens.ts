@@ -55,8 +55,9 @@ test('unsynced and refused favorites', async ({ page, homeowner, capture }) => {
   await getButton(page, 'Add Aloe vera to favorites').click();
   await page.goto('/saved?tab=plants');
   await getText(page, 'Waiting to sync').waitFor();
-  await page.context().setOffline(true);
   await capture('saved-unsynced');
+  await page.context().setOffline(true);
+  await capture('saved-offline');
 });
 
 test('Saved in Hindi', async ({ page, homeowner, capture }) => {

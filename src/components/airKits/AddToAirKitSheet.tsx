@@ -85,8 +85,7 @@ export function AddToAirKitSheet({ plant, onClose }: { plant: Plant; onClose: ()
                   <Picture source={roomPictures[kit.room]} fit="room" className="h-12 w-12 rounded-picture" />
                 }
                 label={kit.name}
-                caption={describeAirKit(t, kit)}
-                value={quantity > 0 ? t('airKits.quantityInKit', { quantity }) : undefined}
+                caption={quantity > 0 ? t('airKits.quantityInKit', { quantity }) : describeAirKit(t, kit)}
                 onPress={() => addToAirKit(kit)}
               />
             );

@@ -36,8 +36,8 @@ export const AirKitItemRow = memo(function AirKitItemRow({
   const { incrementPlant, decrementPlant } = useAirKitActions();
   const name = plant?.name ?? t('airKits.unknownPlant');
   const description = (
-    <View className="flex-row items-center gap-2.5">
-      <View className="h-12 w-12 rounded-picture bg-fill p-1">
+    <View className="flex-row items-center gap-2">
+      <View className="h-11 w-11 rounded-picture bg-fill p-0.5">
         <Picture source={plant?.thumbnailUrl} fit="cutout" className="flex-1" />
       </View>
       <View className="flex-1">
@@ -57,8 +57,8 @@ export const AirKitItemRow = memo(function AirKitItemRow({
   );
 
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-1.5 py-2">
-      <View className="min-w-[150px] flex-1">
+    <View className="flex-row flex-wrap items-center justify-end gap-1 py-2.5">
+      <View className="min-w-36 flex-1">
         {onOpen ? (
           <Pressable role="button" onPress={() => onOpen(plantId)} className="active:opacity-60">
             {description}

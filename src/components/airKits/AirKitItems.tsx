@@ -18,7 +18,7 @@ export function AirKitItems({ kit }: { kit: AirKit }) {
       {kit.items.map(({ plantId, quantity }) => {
         const plant = plantsById.get(plantId);
         return (
-          <View key={plantId} className="px-3">
+          <View key={plantId} className="px-2.5">
             <AirKitItemRow
               kitId={kit.id}
               plantId={plantId}

@@ -9,7 +9,7 @@ import type { AirKit } from '@/types/api';
 const LAYOUTS = {
   banner: { className: 'h-[150px] rounded-card px-4', maxPlantCount: 5, maxPlantHeight: 134 },
   thumbnail: {
-    className: 'min-h-[88px] w-[104px] rounded-[15px] px-2',
+    className: 'min-h-[88px] w-[96px] rounded-[15px] px-1.5',
     maxPlantCount: 2,
     maxPlantHeight: 72,
   },

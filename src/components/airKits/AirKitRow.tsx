@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { PetSafetyBadge } from '@/components/plants/PetSafetyBadge';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { PressableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAirKitPlants } from '@/hooks/useAirKits';
 import { useUser } from '@/hooks/useUser';
@@ -33,9 +32,6 @@ export const AirKitRow = memo(function AirKitRow({ kit }: { kit: AirKit }) {
           )}
           <SyncBadge resource="airkits" recordKey={kit.id} />
         </View>
-      </View>
-      <View className="-ml-2 justify-center pr-1.5">
-        <Icon name="chevron-forward" size={17} color="muted" />
       </View>
     </PressableCard>
   );

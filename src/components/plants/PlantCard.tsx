@@ -25,7 +25,7 @@ export const PlantCard = memo(function PlantCard({ plant }: { plant: Plant }) {
         <View className="aspect-square rounded-[15px] bg-fill p-2">
           <Picture source={plant.thumbnailUrl} fit="cutout" className="flex-1" />
           {plant.petSafe && (
-            <View className="absolute left-1.5 right-9 top-2 flex-row">
+            <View className="absolute left-1 right-8 top-2 flex-row">
               <Badge tone="white" icon="paw" label={t('plants.petSafe')} />
             </View>
           )}

@@ -39,7 +39,7 @@ export function PlantGrid({ plants, queryKey }: PlantGridProps) {
       keyExtractor={getPlantId}
       renderItem={renderPlant}
       drawDistance={DRAW_DISTANCE}
-      // FlashList omits the separator of the last cell only, which makes the last row's cards unequal.
+      // The cards have their own margin: the last cell gets no separator, so its card would be taller.
       ItemSeparatorComponent={null}
       onRefresh={refresh}
       ListHeaderComponent={
