@@ -1,5 +1,6 @@
 """Test clients, a recording mailer and helpers for concurrency and statement counts."""
 
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from io import BytesIO
@@ -8,7 +9,7 @@ from threading import Barrier
 from flask import current_app
 from flask.testing import FlaskClient
 from PIL import Image
-from sqlalchemy import event
+from sqlalchemy import event, text
 
 from aangan.accounts.sessions import create_session_token
 from aangan.database import db
@@ -60,6 +61,15 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_after_barrier, functions))
+
+
+def wait_until_blocking_another_connection(timeout_seconds=60):
+    """Return once another connection waits for a lock of the current transaction."""
+    query = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    deadline = time.monotonic() + timeout_seconds
+    while db.session.scalar(query) is None:
+        assert time.monotonic() < deadline, f"No blocked connection after {timeout_seconds=}"
+        time.sleep(0.01)
 
 
 @contextmanager

@@ -1,12 +1,19 @@
 from collections import Counter
-from functools import partial
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
+from aangan.enums import Role
 from tests.factories import create_city, create_user
 from tests.quotes.factories import build_quote_request, create_vendor
-from tests.support import create_client, record_statements, run_concurrently, upload_image
+from tests.support import (
+    create_client,
+    record_statements,
+    run_concurrently,
+    upload_image,
+    wait_until_blocking_another_connection,
+)
 
 VENDOR = {
     "name": "Deccan Stone",
@@ -153,12 +160,19 @@ def test_vendor_list_statement_count_is_independent_of_row_count(curator_client)
     assert count_statements() == initial_count
 
 
-def test_unlinking_concurrent_with_owner_deletion_never_deadlocks(curator_client):
-    statuses = set()
-    for _ in range(10):
-        owner = create_user()
-        unlink = partial(curator_client.delete, f"/admin/vendors/{create_vendor(owner).id}/owner")
-        responses = run_concurrently([unlink, partial(create_client(owner).delete, "/me")])
-        statuses.add(tuple(response.status_code for response in responses))
+def test_unlinking_during_owner_deletion_does_not_deadlock(curator_client, monkeypatch):
+    owner = create_user(role=Role.VENDOR)
+    path = f"/admin/vendors/{create_vendor(owner).id}/owner"
+    unlink_futures = []
 
-    assert statuses == {(200, 204)}
+    with ThreadPoolExecutor(1) as executor:
+
+        def start_unlinking(_user):
+            unlink_futures.append(executor.submit(curator_client.delete, path))
+            wait_until_blocking_another_connection()
+
+        # Deletion calls this after locking the user and before locking the listing.
+        monkeypatch.setattr("aangan.accounts.deletion.withdraw_user_requests", start_unlinking)
+        deletion_response = create_client(owner).delete("/me")
+
+    assert (deletion_response.status_code, unlink_futures[0].result().status_code) == (204, 200)
