@@ -98,6 +98,25 @@ describe('air kits', () => {
     expect(screen.queryByText(/Keep away from pets/)).toBeNull();
   });
 
+  it('does not call a kit pet safe while the cached catalog lacks one of its plants', async () => {
+    const kit = buildAirKit({ quantities: { 'areca-palm': 1 } });
+    const items = [...kit.items, { plantId: 'new-plant', quantity: 1 }];
+    const airkits = [kit, buildAirKit({ name: 'Newer kit', items })];
+    await renderApp('/air-kits', { user: buildUser({ hasPets: true }), records: { airkits } });
+    await screen.findAllByText('Pet safe');
+    expect(screen.getByRole('button', { name: /Newer kit/ })).not.toHaveTextContent(/Pet safe/);
+  });
+
+  it('opens a kit once on a double tap', async () => {
+    const { getPathname } = await renderApp('/air-kits', {
+      records: { airkits: [buildAirKit({ name: 'Hall' })] },
+    });
+    await pressRapidly(/Hall/, 2);
+    await screen.findByRole('button', { name: 'Add plants' });
+    await press('Back');
+    expect(getPathname()).toBe('/air-kits');
+  });
+
   it('marks an archived plant in the kit and omits it from the picker', async () => {
     archivePlant('tulsi');
     await renderAirKit({ tulsi: 1 });

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { describePlant } from '@/components/plants/describePlant';
-import { Button } from '@/components/ui/Button';
 import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
+import { TextButton } from '@/components/ui/TextButton';
 import { sizes } from '@/config/theme';
 import { getQuantity } from '@/domain/airKits';
 import { searchPlants } from '@/domain/plants';
@@ -26,7 +27,8 @@ export function AddPlantsSheet({ kit, onClose }: { kit: AirKit; onClose: () => v
       height="full"
       title={t('airKits.addPlants')}
       subtitle={describeAirKit(t, kit)}
-      footer={<Button label={t('airKits.done')} onPress={onClose} />}
+      // Above the keyboard of a small phone, a footer would leave no height for the search results.
+      action={<TextButton label={t('airKits.done')} onPress={onClose} />}
       onClose={onClose}
     >
       <PlantPicker kit={kit} />
@@ -37,6 +39,7 @@ export function AddPlantsSheet({ kit, onClose }: { kit: AirKit; onClose: () => v
 function PlantPicker({ kit }: { kit: AirKit }) {
   const { t } = useTranslation();
   const { hasPets } = useUser();
+  const insets = useSafeAreaInsets();
   const plantsQuery = useBrowsablePlants();
   const [searchText, setSearchText] = useState('');
   const listRef = useRef<FlashListRef<Plant>>(null);
@@ -63,7 +66,10 @@ function PlantPicker({ kit }: { kit: AirKit }) {
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
+          contentContainerStyle={{
+            paddingHorizontal: sizes.gutter,
+            paddingBottom: insets.bottom + sizes.gap,
+          }}
           renderItem={({ item: plant }) => (
             <AirKitItemRow
               kitId={kit.id}

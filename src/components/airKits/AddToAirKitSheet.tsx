@@ -31,7 +31,7 @@ export function AddToAirKitSheet({ plant, onClose }: { plant: Plant; onClose: ()
   function showConfirmation(kitId: string, kitName: string) {
     showToast(t('airKits.added', { kitName }), {
       label: t('airKits.open'),
-      onPress: () => router.push(`/air-kits/${kitId}`),
+      onPress: () => router.navigate(`/air-kits/${kitId}`),
     });
   }
 

@@ -8,7 +8,7 @@ import type { AirKit } from '@/types/api';
 
 import { AirKitItemRow } from './AirKitItemRow';
 
-const openPlant = (plantId: string) => router.push(`/plants/${plantId}`);
+const openPlant = (plantId: string) => router.navigate(`/plants/${plantId}`);
 
 export function AirKitItems({ kit }: { kit: AirKit }) {
   const { t } = useTranslation();

@@ -29,7 +29,7 @@ export function AirKitList() {
   async function createAndOpenAirKit(details: AirKitDetails) {
     const kitId = await createAirKit({ ...details, plantIds: [] });
     setIsCreating(false);
-    router.push(`/air-kits/${kitId}`);
+    router.navigate(`/air-kits/${kitId}`);
   }
 
   return (

@@ -18,8 +18,11 @@ export const AirKitRow = memo(function AirKitRow({ kit }: { kit: AirKit }) {
   const { t } = useTranslation();
   const { hasPets } = useUser();
   const plants = useAirKitPlants(kit);
+  const hasUnsafePlant = plants.some((plant) => !plant.petSafe);
+  // A plant that the cached catalog lacks may be unsafe.
+  const isPetSafetyKnown = hasUnsafePlant || (plants.length > 0 && plants.length === kit.items.length);
   return (
-    <PressableCard onPress={() => router.push(`/air-kits/${kit.id}`)} className="flex-row gap-3 p-[5px]">
+    <PressableCard onPress={() => router.navigate(`/air-kits/${kit.id}`)} className="flex-row gap-3 p-[5px]">
       <AirKitPicture kit={kit} layout="thumbnail" />
       <View className="flex-1 justify-center gap-1 py-1.5">
         <Text variant="label">{kit.name}</Text>
@@ -27,9 +30,7 @@ export const AirKitRow = memo(function AirKitRow({ kit }: { kit: AirKit }) {
           {describeAirKit(t, kit)}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">
-          {hasPets && plants.length > 0 && (
-            <PetSafetyBadge petSafe={plants.every((plant) => plant.petSafe)} />
-          )}
+          {hasPets && isPetSafetyKnown && <PetSafetyBadge petSafe={!hasUnsafePlant} />}
           <SyncBadge resource="airkits" recordKey={kit.id} />
         </View>
       </View>

@@ -45,7 +45,7 @@ export function FavoriteList<Item extends { id: string }>({
         action={{
           label: t(`favorites.${itemType}.browse`),
           icon: 'search',
-          onPress: () => router.push(catalogPath),
+          onPress: () => router.navigate(catalogPath),
         }}
       />
     );

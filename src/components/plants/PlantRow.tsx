@@ -23,7 +23,10 @@ export function PlantRow({ plant, children }: PlantRowProps) {
   const { t } = useTranslation();
   return (
     <View>
-      <PressableCard onPress={() => router.push(`/plants/${plant.id}`)} className="flex-row gap-3 p-[5px]">
+      <PressableCard
+        onPress={() => router.navigate(`/plants/${plant.id}`)}
+        className="flex-row gap-3 p-[5px]"
+      >
         <View className="min-h-[88px] w-[88px] rounded-[15px] bg-fill p-1.5">
           <Picture source={plant.thumbnailUrl} fit="cutout" className="flex-1" />
         </View>
