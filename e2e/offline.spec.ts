@@ -73,6 +73,22 @@ test('with a server that never answers, the cache shows and edits queue', async 
   await expect(getText(page, 'Waiting to sync')).toBeVisible();
 });
 
+test('an edit that a proxy answers with an HTML page stays queued', async ({ page, homeowner }) => {
+  await openWithCachedEstimate(page, homeowner);
+  let attemptCount = 0;
+  await page.route(`${APP_API_URL}/estimates/*`, (route) => {
+    attemptCount++;
+    return route.fulfill({ contentType: 'text/html', body: '<h1>Sign in to the Wi-Fi</h1>' });
+  });
+  await getButton(page, 'Options for Guest bedroom').click();
+  await getButton(page, 'Rename').click();
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+
+  await expect.poll(() => attemptCount).toBeGreaterThan(1);
+  await expect(getText(page, 'Waiting to sync')).toBeVisible();
+});
+
 test('after a week without a connection the app opens signed in, with its data', async ({
   page,
   homeowner,

@@ -129,6 +129,34 @@ for (const [description, skewMs] of [
   });
 }
 
+test('an edit made after the clock was set forward offline is sent with the server time', async ({
+  homeowner,
+  openDevice,
+}) => {
+  let skewMs = 0;
+  const device = await openDevice(() => Date.now() + skewMs);
+  device.setNetwork('offline');
+  skewMs = DAY_MS;
+  await device.queue.saveRecord('airkits', buildAirKit());
+
+  await device.synchronize();
+
+  const [kit] = (await homeowner.call('GET', '/airkits')).items;
+  expect(Math.abs(Date.parse(kit.updatedAt) - Date.now())).toBeLessThan(FIVE_MINUTES_MS);
+});
+
+test('an old offline edit keeps its timestamp after a restart', async ({ homeowner, openDevice }) => {
+  const device = await openDevice();
+  device.setNetwork('offline');
+  await device.queue.saveRecord('airkits', buildAirKit());
+  const [{ record }] = device.getUnsentMutations();
+  await device.restart();
+
+  await device.synchronize();
+
+  expect((await homeowner.call('GET', '/airkits')).items).toEqual([record]);
+});
+
 test('a refused edit stays on the device and blocks no other edit', async ({ homeowner, openDevice }) => {
   const device = await openDevice();
   const overlongName = 'x'.repeat(41);

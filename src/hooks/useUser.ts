@@ -19,6 +19,8 @@ export function useUser(): User {
 export function useUpdateProfile() {
   const { api, queryClient } = useAccount();
   return useMutation({
+    // One scope sends quick successive changes in order, so an earlier response cannot undo a later one.
+    scope: { id: 'profile' },
     mutationFn: (body: ProfileUpdate) => api.sendRequest('put', '/me', { body }),
     onSuccess: async (user) => {
       await queryClient.cancelQueries({ queryKey: USER_QUERY_KEY });

@@ -59,6 +59,9 @@ export function createApiClient({ baseUrl, token, onServerDate, onUnauthorized }
     timeout: DEFAULT_TIMEOUT_MS,
     headers: authorizationHeaders,
     paramsSerializer: { indexes: null },
+    // Rejects a body that is not JSON, such as a proxy's HTML page with status 200.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
     validateStatus: (status) => status < 400,
   });
 

@@ -9,8 +9,19 @@ const QUEUE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 export type DeviceStorage = Pick<
   AsyncStorageStatic,
-  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
+  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiRemove'
 >;
+
+/** Null if `key` is missing or its value is not JSON: a corrupt value must not fail every launch. */
+export async function readJson<Value>(storage: DeviceStorage, key: string): Promise<Value | null> {
+  const text = await storage.getItem(key);
+  try {
+    return text === null ? null : JSON.parse(text);
+  } catch (error) {
+    console.warn(`Could not parse ${key}`, error);
+    return null;
+  }
+}
 
 /** `queue` outlasts an expired session; the other areas end with the session. */
 type StorageArea = 'cache' | 'queue' | 'state';
@@ -36,10 +47,15 @@ export function createUserStorage(
       if (!closeSignal.aborted) await storage.removeItem(prefix + key);
     },
 
+    /** Skips unreadable values. On Android, one value above 2 MB would fail a whole `multiGet`. */
     async readAllJson<Value>(): Promise<Value[]> {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-      const entries = await storage.multiGet(keys);
-      return entries.flatMap(([, value]) => (value === null ? [] : [JSON.parse(value) as Value]));
+      const values = await Promise.all(
+        keys.map((key) =>
+          readJson<Value>(storage, key).catch((error) => console.warn(`Could not read ${key}`, error)),
+        ),
+      );
+      return values.flatMap((value) => (value ? [value] : []));
     },
   };
 }

@@ -12,7 +12,7 @@ interface PersistedQuery {
 
 export interface QueryCache {
   queryClient: QueryClient;
-  /** Resolves when the query's current data is in device storage. */
+  /** Resolves when the query's current data is in device storage, or the write has failed. Never rejects. */
   persistQuery: (queryKey: QueryKey) => Promise<void>;
 }
 
@@ -32,9 +32,13 @@ export async function openQueryCache(storage: UserStorage): Promise<QueryCache> 
   }
 
   function persistQuery(queryKey: QueryKey): Promise<void> {
+    const queryHash = hashKey(queryKey);
     const data = queryClient.getQueryData(queryKey);
-    storedDataByHash.set(hashKey(queryKey), data);
-    return storage.setItem(hashKey(queryKey), JSON.stringify({ queryKey, data: keepFirstPage(data) }));
+    storedDataByHash.set(queryHash, data);
+    // The server holds this data, and full storage must not keep confirmed mutations in the queue.
+    return storage
+      .setItem(queryHash, JSON.stringify({ queryKey, data: keepFirstPage(data) }))
+      .catch((error) => console.warn(`Could not persist ${queryHash}`, error));
   }
 
   queryClient.getQueryCache().subscribe(({ type, query }) => {
@@ -46,9 +50,7 @@ export async function openQueryCache(storage: UserStorage): Promise<QueryCache> 
       query.meta?.persist &&
       query.state.data !== storedDataByHash.get(query.queryHash)
     ) {
-      persistQuery(query.queryKey).catch((error) =>
-        console.warn(`Could not persist ${query.queryHash}`, error),
-      );
+      void persistQuery(query.queryKey);
     }
   });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import i18next from 'i18next';
+import { t } from 'i18next';
 
 import { API_URL } from '@/config/environment';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -8,15 +8,24 @@ import type { Session, SessionRequest, SignInChallenge } from '@/types/api';
 import { type Account, openAccount } from './account';
 import { createApiClient } from './apiClient';
 import { getRefusalMessage } from './apiError';
-import { endQueueRetention, eraseSignedOutUsers, retainQueue, STORAGE_PREFIX } from './deviceStorage';
+import {
+  endQueueRetention,
+  eraseSignedOutUsers,
+  readJson,
+  retainQueue,
+  STORAGE_PREFIX,
+} from './deviceStorage';
+import { erasePrivateFiles } from './privateFiles';
 import { openSyncClock, type SyncClock } from './sync/clock';
 import { showErrorToast } from './toast';
 
 const SESSION_KEY = `${STORAGE_PREFIX}session`;
 
 export async function restoreSession(): Promise<void> {
-  const storedSession = await AsyncStorage.getItem(SESSION_KEY);
-  const session: Session | null = storedSession ? JSON.parse(storedSession) : null;
+  // Android remounts the app in the same process when it recreates the activity. A second Account would
+  // share the first one's stored queue, and each could dequeue the other's edits.
+  if (useSessionStore.getState().account) return;
+  const session = await readJson<Session>(AsyncStorage, SESSION_KEY);
   await eraseSignedOutUsers(AsyncStorage, session?.user.id ?? null);
   if (session) await startSession(session, await openSyncClock(AsyncStorage));
 }
@@ -54,7 +63,7 @@ async function startSession(session: Session, clock: SyncClock): Promise<void> {
     onServerDate: clock.observeServerDate,
     onUnauthorized: () => {
       if (useSessionStore.getState().account !== account) return;
-      showErrorToast(i18next.t('errors.unauthorized'));
+      showErrorToast(t('errors.unauthorized'));
       void endSession(account, { keepQueue: true });
     },
   });
@@ -74,4 +83,5 @@ async function endSession(account: Account, { keepQueue }: { keepQueue: boolean 
   await (keepQueue ? retainQueue : endQueueRetention)(AsyncStorage, account.session.user.id);
   await AsyncStorage.removeItem(SESSION_KEY);
   await eraseSignedOutUsers(AsyncStorage, null);
+  await erasePrivateFiles();
 }

@@ -97,6 +97,14 @@ describe('session', () => {
     await waitFor(() => expect([...server.getRecords(user, 'favorites').values()]).toMatchObject([FAVORITE]));
   });
 
+  it('signs out on a 401 while a form has unsaved changes', async () => {
+    await renderApp('/estimates/new');
+    await fillField('Length in metres', '4');
+    server.usersByToken.clear();
+    await act(() => useSessionStore.getState().account.refresh());
+    expect(await screen.findByText('Email me a code')).toBeOnTheScreen();
+  });
+
   it('sends none of the retained edits when another user signs in', async () => {
     await renderApp();
     await queueFavoriteOffline();

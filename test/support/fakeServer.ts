@@ -114,7 +114,8 @@ export class FakeServer {
     this.requests.push(request);
     try {
       const body = await this.routeRequest(request);
-      return { status: body === undefined ? 204 : 200, data: JSON.stringify(body), headers: {}, config };
+      const headers = { date: new Date().toUTCString() };
+      return { status: body === undefined ? 204 : 200, data: JSON.stringify(body), headers, config };
     } catch (error) {
       throw new AxiosError(error.message, undefined, config, undefined, error.response);
     }

@@ -51,6 +51,11 @@ export class SyncQueue {
 
   /** Resolves when nothing is left to send, or when a transient failure has scheduled a retry. */
   flush(): Promise<void> {
+    this.retryDelayMs = MIN_RETRY_DELAY_MS;
+    return this.startFlush();
+  }
+
+  private startFlush(): Promise<void> {
     clearTimeout(this.retryTimer);
     // The `then` defers the loop until `runningFlush` is assigned, since the loop resets it.
     this.runningFlush ??= Promise.resolve().then(() => this.sendQueuedMutations());
@@ -62,28 +67,43 @@ export class SyncQueue {
     method: Mutation['method'],
     fields: UnsavedRecord<R>,
   ) {
-    const { clock, mutations } = this.dependencies;
-    const record = { ...fields } as SyncedRecords[R];
-    const knownRecord = this.getCachedRecords(resource)?.find(
-      (other) => getRecordKey(resource, other) === getRecordKey(resource, record),
-    );
-    record.updatedAt = clock.createTimestamp(knownRecord?.updatedAt);
     try {
-      await mutations.put({ resource, method, record });
+      await this.putWithNewTimestamp({ resource, method, record: fields as SyncedRecords[R] });
     } finally {
       void this.flush();
     }
   }
 
+  private putWithNewTimestamp<R extends SyncedResource>({ resource, method, record }: Mutation<R>) {
+    const { clock, mutations } = this.dependencies;
+    const knownRecord = this.getCachedRecords(resource)?.find(
+      (other) => getRecordKey(resource, other) === getRecordKey(resource, record),
+    );
+    const updatedAt = clock.createTimestamp(knownRecord?.updatedAt);
+    return mutations.put({ resource, method, record: { ...record, updatedAt } });
+  }
+
+  /** An edit made after the clock was set forward while offline would win over every later edit. */
+  private async correctFutureTimestamps(): Promise<void> {
+    const { api, clock } = this.dependencies;
+    const listMutationsAhead = () =>
+      this.listPendingMutations().filter(({ record }) => clock.isAheadOfServer(record.updatedAt));
+    if (listMutationsAhead().length === 0) return;
+    // Only a new Date header tells a changed clock from elapsed time.
+    await api.sendRequest('get', '/me');
+    await Promise.all(listMutationsAhead().map((mutation) => this.putWithNewTimestamp(mutation)));
+  }
+
   private async sendQueuedMutations(): Promise<void> {
     const { cache, closeSignal } = this.dependencies;
     try {
-      for (let mutation = this.findNextMutation(); mutation; mutation = this.findNextMutation()) {
+      await this.correctFutureTimestamps();
+      for (let [mutation] = this.listPendingMutations(); mutation; [mutation] = this.listPendingMutations()) {
         await this.sendMutation(mutation);
         this.retryDelayMs = MIN_RETRY_DELAY_MS;
       }
     } catch {
-      if (!closeSignal.aborted) this.retryTimer = setTimeout(() => void this.flush(), this.retryDelayMs);
+      if (!closeSignal.aborted) this.retryTimer = setTimeout(() => void this.startFlush(), this.retryDelayMs);
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
     this.runningFlush = null;
@@ -94,12 +114,13 @@ export class SyncQueue {
     this.resourcesToRefetch.clear();
   }
 
-  private findNextMutation(): Mutation | undefined {
+  /** Oldest first, without refused mutations. Empty once the account is closed. */
+  private listPendingMutations(): Mutation[] {
     const { mutations, closeSignal } = this.dependencies;
-    if (closeSignal.aborted) return undefined;
+    if (closeSignal.aborted) return [];
     return Object.values(mutations.state.getState())
       .filter((mutation) => !mutation.refusal)
-      .sort((first, second) => compareUpdatedAt(first.record, second.record))[0];
+      .sort((first, second) => compareUpdatedAt(first.record, second.record));
   }
 
   private async sendMutation<R extends SyncedResource>(mutation: Mutation<R>): Promise<void> {
