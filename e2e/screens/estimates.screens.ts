@@ -1,4 +1,4 @@
-import { APP_API_REQUESTS } from '../support/environment';
+import { APP_API_REQUESTS, APP_API_URL } from '../support/environment';
 import {
   addMaterial,
   createFloorMaterial,
@@ -125,6 +125,33 @@ test('unavailable estimate', async ({ page, homeowner, capture }) => {
   await getButton(page, 'Retry').click();
   await getText(page, 'This is no longer here').waitFor();
   await capture('estimates-removed');
+});
+
+test('refused edit', async ({ page, homeowner, capture }) => {
+  const { id } = await saveEstimate(homeowner);
+  const refusal = { code: 'limit_reached', message: 'You can keep up to 200 estimates', fieldErrors: {} };
+  await page.route(`${APP_API_URL}/estimates/*`, (route) => route.fulfill({ status: 409, json: refusal }));
+  await openApp(page, homeowner, `/estimates/${id}`);
+  await fillRoomSize(page, '5', '3');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Retry').waitFor();
+  await page.getByText(refusal.message, { exact: true }).waitFor({ state: 'hidden' });
+  await capture('estimates-refused');
+});
+
+test('estimate deleted during an edit', async ({ page, homeowner, capture }) => {
+  const { id } = await saveEstimate(homeowner);
+  await openApp(page, homeowner, `/estimates/${id}`);
+  await fillRoomSize(page, '5', '3');
+  await page.context().setOffline(true);
+  await page
+    .getByText(/^Offline/)
+    .last()
+    .waitFor();
+  await homeowner.call('DELETE', `/estimates/${id}?updatedAt=${new Date().toISOString()}`);
+  await page.context().setOffline(false);
+  await page.getByText(/^This estimate was deleted/).waitFor();
+  await capture('estimates-removed-while-editing');
 });
 
 test('estimate limit', async ({ page, homeowner, capture }) => {

@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
-import { type EstimateContent, MAX_ESTIMATE_COUNT } from '@/domain/estimate';
+import { MAX_ESTIMATE_COUNT } from '@/domain/estimate';
 import { shareEstimatePdf } from '@/services/estimatePdf';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showFailure, showToast } from '@/services/toast';
@@ -23,13 +22,6 @@ export function useEstimateActions() {
     showToast(t('estimates.save.done'));
   }
 
-  /** Resolves to the new estimate's ID. */
-  async function createEstimate(name: string, content: EstimateContent): Promise<string> {
-    const id = randomUUID();
-    await saveEstimate({ ...content, id, name });
-    return id;
-  }
-
   async function deleteEstimate(estimate: Estimate): Promise<void> {
     await syncQueue.deleteRecord('estimates', estimate);
     showToast(t('estimates.menu.deleted'));
@@ -37,7 +29,7 @@ export function useEstimateActions() {
 
   const isAtEstimateLimit = () => syncQueue.getRecords('estimates').length >= MAX_ESTIMATE_COUNT;
 
-  return { saveEstimate, createEstimate, deleteEstimate, isAtEstimateLimit };
+  return { saveEstimate, deleteEstimate, isAtEstimateLimit };
 }
 
 export function useShareEstimate() {

@@ -4,7 +4,7 @@ import { areDraftsEqual, type DraftAction, type EstimateDraft, reduceDraft } fro
 
 type EditAction = DraftAction | { type: 'clearEdits' };
 
-interface EstimateDraftState {
+export interface EstimateDraftState {
   draft: EstimateDraft;
   hasChanges: boolean;
   dispatch: Dispatch<EditAction>;

@@ -3,6 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 
+import { useSessionStore } from '@/stores/sessionStore';
+
 import { getMaterial, materials } from '../support/catalog';
 import { buildEstimate } from '../support/estimates';
 import { HttpError } from '../support/fakeServer';
@@ -131,6 +133,14 @@ describe('saving', () => {
     await expectText('<b>Hall</b> & "puja"');
   });
 
+  it('creates one estimate when the name is submitted twice', async () => {
+    await openNewEstimate();
+    await press('Save');
+    const { onSubmitEditing } = (await screen.findByLabelText('Name')).props;
+    await act(() => Promise.all([onSubmitEditing(), onSubmitEditing()]));
+    expect(useSessionStore.getState().account.syncQueue.getRecords('estimates')).toHaveLength(1);
+  });
+
   it('saves a new estimate before Get quotes opens the vendors', async () => {
     const { user, getPathname, getSearchParams } = await openNewEstimate();
     await press('Get quotes');
@@ -197,6 +207,17 @@ describe('a saved estimate', () => {
       { name: 'Guest bedroom (copy)', lengthM: 5 },
     ]);
     await expectText('Guest bedroom (copy)');
+  });
+
+  it('keeps unsaved changes as a new estimate after another device deletes it', async () => {
+    const { user } = await openSavedEstimate();
+    await fillField('Length in metres', '5');
+    server.getRecords(user, 'estimates').clear();
+    await act(() => useSessionStore.getState().account.refresh());
+    await expectText(/^This estimate was deleted/);
+    await press('Save');
+    await submitName('Hall');
+    await expectEstimates(user, [{ name: 'Hall', lengthM: 5 }]);
   });
 
   it('is deleted after confirmation, without asking about its unsaved changes', async () => {

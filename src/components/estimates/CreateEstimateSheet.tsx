@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,9 @@ export function CreateEstimateSheet({
   onClose,
 }: CreateEstimateSheetProps) {
   const { t } = useTranslation();
-  const { createEstimate, isAtEstimateLimit } = useEstimateActions();
+  const { saveEstimate, isAtEstimateLimit } = useEstimateActions();
+  // One ID per sheet, so a double tap or a retry after a storage failure makes no second estimate.
+  const [id] = useState(randomUUID);
   // Read once: saving the last allowed estimate reaches the limit while this sheet is still open.
   const [isAtLimit] = useState(isAtEstimateLimit);
 
@@ -37,7 +40,7 @@ export function CreateEstimateSheet({
         confirmVariant="primary"
         onConfirm={() => {
           onClose();
-          router.push('/estimates');
+          router.navigate('/estimates');
         }}
         onClose={onClose}
       />
@@ -48,7 +51,7 @@ export function CreateEstimateSheet({
       title={title}
       initialName={initialName}
       maxLength={MAX_ESTIMATE_NAME_LENGTH}
-      onSubmit={(name) => createEstimate(name, content).then(onCreated)}
+      onSubmit={(name) => saveEstimate({ ...content, id, name }).then(() => onCreated(id))}
       onClose={onClose}
     />
   );

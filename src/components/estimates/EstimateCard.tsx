@@ -28,7 +28,7 @@ export const EstimateCard = memo(function EstimateCard({ estimate, onOpenMenu }:
 
   return (
     <View>
-      <PressableCard onPress={() => router.push(`/estimates/${id}`)} className="flex-row gap-3 p-[5px]">
+      <PressableCard onPress={() => router.navigate(`/estimates/${id}`)} className="flex-row gap-3 p-[5px]">
         <View className="w-[30%] justify-center rounded-[15px] bg-fill">
           <RoomPreview
             compact

@@ -161,7 +161,7 @@ export const EstimateLines = memo(function EstimateLines({
             {
               icon: 'information-circle-outline',
               label: t('estimates.lines.about'),
-              onPress: () => router.push(`/materials/${sheet.line.materialId}`),
+              onPress: () => router.navigate(`/materials/${sheet.line.materialId}`),
             },
             {
               icon: 'trash-outline',

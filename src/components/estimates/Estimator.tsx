@@ -10,9 +10,10 @@ import { TopBar } from '@/components/layout/TopBar';
 import { RefusalNotice } from '@/components/sync/RefusalNotice';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { calculateDraft, type EstimateDraft } from '@/domain/estimateDraft';
+import { Notice } from '@/components/ui/Notice';
+import { calculateDraft } from '@/domain/estimateDraft';
 import { useEstimateActions, useShareEstimate } from '@/hooks/useEstimateActions';
-import { useEstimateDraft } from '@/hooks/useEstimateDraft';
+import type { EstimateDraftState } from '@/hooks/useEstimateDraft';
 import { showFailure } from '@/services/toast';
 import type { Estimate } from '@/types/api';
 
@@ -31,22 +32,23 @@ type OpenSheet = { type: 'breakdown' | 'menu' } | { type: 'create'; onSaved?: (e
 interface EstimatorProps {
   /** Undefined until the first save. */
   estimate: Estimate | undefined;
-  /** The form's state without the user's edits. */
-  baseDraft: EstimateDraft;
+  form: EstimateDraftState;
+  /** The estimate disappeared during the edit, so Save creates a new one. */
+  isRemoved: boolean;
   /** Asks the route to show this estimate instead: the first save, or a duplicate. */
   onCreated: (estimateId: string) => void;
   onDelete: () => void;
 }
 
 function openVendors(estimateId: string): void {
-  router.push({ pathname: '/vendors', params: { estimateId } });
+  router.navigate({ pathname: '/vendors', params: { estimateId } });
 }
 
-export function Estimator({ estimate, baseDraft, onCreated, onDelete }: EstimatorProps) {
+export function Estimator({ estimate, form, isRemoved, onCreated, onDelete }: EstimatorProps) {
   const { t } = useTranslation();
   const { saveEstimate } = useEstimateActions();
   const sharing = useShareEstimate();
-  const { draft, hasChanges, dispatch } = useEstimateDraft(baseDraft);
+  const { draft, hasChanges, dispatch } = form;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const { roomType, lines } = draft;
   const content = calculateDraft(draft);
@@ -103,6 +105,9 @@ export function Estimator({ estimate, baseDraft, onCreated, onDelete }: Estimato
         <RoomTypeChips roomType={roomType} dispatch={dispatch} />
         <View className="gap-3 px-5">
           {estimate && <RefusalNotice resource="estimates" recordKey={estimate.id} />}
+          {isRemoved && (
+            <Notice tone="amber" icon="alert-circle" message={t('estimates.removedWhileEditing')} />
+          )}
           <PreviewPanel size={deferredSize} lines={lines} estimateId={estimate?.id} />
           <DimensionFields dimensions={draft.dimensions} dispatch={dispatch} />
           {estimate && deferredSize && lines.length > 0 && (

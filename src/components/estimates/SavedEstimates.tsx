@@ -21,7 +21,7 @@ export function SavedEstimates() {
   const createAction = {
     label: t('estimates.list.create'),
     icon: 'add',
-    onPress: () => router.push('/estimates/new'),
+    onPress: () => router.navigate('/estimates/new'),
   } as const;
 
   if (!query.data) return <QueryFallback query={query} />;
@@ -51,7 +51,7 @@ export function SavedEstimates() {
           content={menuEstimate}
           isOpen={menu.isOpen}
           onClose={() => setMenu({ ...menu, isOpen: false })}
-          onDuplicated={(copyId) => router.push(`/estimates/${copyId}`)}
+          onDuplicated={(copyId) => router.navigate(`/estimates/${copyId}`)}
         />
       )}
     </>

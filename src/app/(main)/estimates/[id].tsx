@@ -9,6 +9,7 @@ import { ROOM_TYPES } from '@/domain/enums';
 import { convertToDraft, createDraft } from '@/domain/estimateDraft';
 import { findByIds, indexById } from '@/domain/indexById';
 import { useMaterials } from '@/hooks/useCatalog';
+import { useEstimateDraft } from '@/hooks/useEstimateDraft';
 import { useSyncedRecords } from '@/hooks/useSyncedRecords';
 import { navigateBack } from '@/services/navigation';
 
@@ -33,6 +34,8 @@ export default function EstimateRoute() {
       findByIds(indexById(materials), materialIds?.split(',') ?? []),
     );
   }, [estimate, roomType, materials, materialIds]);
+  const form = useEstimateDraft(baseDraft);
+  const isMissing = id !== 'new' && !estimate;
 
   // Leaves after the form has unmounted, so that its unsaved-changes guard does not ask.
   useEffect(() => {
@@ -40,14 +43,15 @@ export default function EstimateRoute() {
   }, [isDeleted]);
 
   if (isDeleted) return <Screen>{null}</Screen>;
-  if (id !== 'new' && !estimate)
+  if (isMissing && !form.hasChanges)
     return <MissingRecordScreen query={estimatesQuery} title={t('estimates.title')} />;
   if (materialIds && !materials)
     return <MissingRecordScreen query={materialsQuery} title={t('estimates.title')} />;
   return (
     <Estimator
       estimate={estimate}
-      baseDraft={baseDraft}
+      form={form}
+      isRemoved={isMissing}
       onCreated={(estimateId) => router.setParams({ id: estimateId })}
       onDelete={() => setIsDeleted(true)}
     />
