@@ -7,6 +7,10 @@ test('sign-in and onboarding', async ({ page, capture }) => {
   await capture('sign-in');
   await getButton(page, 'Email me a code').click();
   await capture('sign-in-invalid-email');
+  await page.context().setOffline(true);
+  await page.getByRole('status').waitFor();
+  await capture('sign-in-offline');
+  await page.context().setOffline(false);
 
   await page.getByLabel('Email', { exact: true }).fill(createEmail());
   await getButton(page, 'Email me a code').click();

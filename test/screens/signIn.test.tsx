@@ -47,6 +47,15 @@ describe('sign-in', () => {
     expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toBeOnTheScreen();
   });
+
+  it('replaces a refused code with one that is pasted after it', async () => {
+    server.createSession(buildUser());
+    await requestCode();
+    await fillField('6-digit code', '000000');
+    await screen.findByText('Sign-in failed, try again');
+    await fillField('6-digit code', `000000${SIGN_IN_CODE}`);
+    expect(await screen.findByText('What shall we plan, Meera?')).toBeOnTheScreen();
+  });
 });
 
 describe('onboarding', () => {

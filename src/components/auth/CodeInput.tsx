@@ -19,6 +19,12 @@ export function CodeInput({ code, invalid, onChange }: CodeInputProps) {
     return index === code.length ? 'border-2 border-primary' : 'border border-ink/15';
   };
 
+  // Digits typed or pasted after a refused code start a new one.
+  const changeText = (text: string) => {
+    const isAppended = invalid && text.length > code.length && text.startsWith(code);
+    onChange(normalizeSignInCode(isAppended ? text.slice(code.length) : text));
+  };
+
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
@@ -37,7 +43,7 @@ export function CodeInput({ code, invalid, onChange }: CodeInputProps) {
       <TextInput
         aria-label={t('auth.code')}
         value={code}
-        onChangeText={(text) => onChange(normalizeSignInCode(text))}
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

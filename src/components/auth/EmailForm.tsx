@@ -18,7 +18,7 @@ export function EmailForm() {
   const submitEmail = handleSubmit(async ({ email }) => {
     try {
       const { challengeId } = await requestSignInCode(email);
-      router.push({ pathname: '/sign-in-code', params: { email, challengeId } });
+      router.navigate({ pathname: '/sign-in-code', params: { email, challengeId } });
     } catch (error) {
       setError('email', { message: getFieldErrorMessage(error, 'email') });
     }
@@ -36,7 +36,7 @@ export function EmailForm() {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={submitEmail}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitEmail}
       />
       <Button label={t('auth.sendCode')} busy={formState.isSubmitting} onPress={submitEmail} />
     </>

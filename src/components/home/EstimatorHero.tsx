@@ -15,7 +15,7 @@ export function EstimatorHero() {
     <Pressable
       role="button"
       aria-label={`${t('home.estimator.title')}, ${t('home.estimator.caption')}`}
-      onPress={() => router.push('/estimates/new')}
+      onPress={() => router.navigate('/estimates/new')}
       className="active:opacity-90"
     >
       <Picture source={roomPictures.living} fit="room" className="min-h-[196px] justify-end rounded-card">

@@ -20,25 +20,25 @@ export function ExploreTiles() {
         <PictureTile
           {...getTileProps('materials')}
           source={pictures.materials}
-          onPress={() => router.push('/materials')}
+          onPress={() => router.navigate('/materials')}
         />
         <PictureTile
           {...getTileProps('plants')}
           source={pictures.peaceLily}
           fit="cutout"
-          onPress={() => router.push('/plants')}
+          onPress={() => router.navigate('/plants')}
         />
       </View>
       <View className="flex-row gap-2.5">
         <PictureTile
           {...getTileProps('moodboards')}
           source={pictures.haveli}
-          onPress={() => router.push('/moodboards/new')}
+          onPress={() => router.navigate('/moodboards/new')}
         />
         <PictureTile
           {...getTileProps('assistant')}
           source={roomPictures.study}
-          onPress={() => router.push('/assistant')}
+          onPress={() => router.navigate('/assistant')}
         >
           <View className="absolute bottom-1.5 left-1.5 right-1 flex-row">
             <Badge tone="white" icon="camera" label={t('home.assistant.badge')} />

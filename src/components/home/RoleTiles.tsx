@@ -28,7 +28,7 @@ export function RoleTiles() {
           icon="file-tray-outline"
           texture={pictures.terracotta}
           newCount={newRequestCount}
-          onPress={() => router.push('/inbox')}
+          onPress={() => router.navigate('/inbox')}
         />
       )}
       {role === 'curator' && (
@@ -37,7 +37,7 @@ export function RoleTiles() {
           caption={t('home.admin.caption')}
           icon="construct-outline"
           texture={pictures.kotaStone}
-          onPress={() => router.push('/admin')}
+          onPress={() => router.navigate('/admin')}
         />
       )}
     </View>

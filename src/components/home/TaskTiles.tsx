@@ -31,7 +31,7 @@ export function TaskTiles() {
         }
         icon="storefront-outline"
         texture={pictures.rammedEarth}
-        onPress={() => router.push('/vendors')}
+        onPress={() => router.navigate('/vendors')}
       />
       <IconTile
         title={t('home.saved.title')}

@@ -36,7 +36,7 @@ export function AccountSettings() {
           icon="language-outline"
           label={t('profile.language.title')}
           value={t(`profile.language.${language}`)}
-          onPress={() => router.push('/settings/language')}
+          onPress={() => router.navigate('/settings/language')}
         />
         <ListRow
           icon="finger-print-outline"
@@ -55,7 +55,7 @@ export function AccountSettings() {
           destructive
           icon="trash-outline"
           label={t('profile.deletion.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </ListGroup>
 

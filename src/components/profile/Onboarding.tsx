@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { CitySelect } from '@/components/cities/CitySelect';
 import { Footer } from '@/components/layout/Footer';
@@ -10,6 +11,7 @@ import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Logo } from '@/components/ui/Logo';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
@@ -41,9 +43,20 @@ export function Onboarding() {
   }
 
   return (
-    <Screen>
+    <Screen
+      header={
+        <View className="flex-row items-center justify-between gap-3 px-5">
+          <Logo />
+          <TextButton
+            label={t('profile.switchAccount')}
+            onPress={() => signOut(account).catch(showFailure)}
+            className="shrink"
+          />
+        </View>
+      }
+    >
       <ScreenScroll>
-        <Text role="heading" variant="display" className="mt-4">
+        <Text role="heading" variant="display">
           {t('profile.onboardingTitle')}
         </Text>
         <FormTextField
@@ -111,7 +124,6 @@ export function Onboarding() {
             />
           )}
         />
-        <TextButton label={t('profile.switchAccount')} onPress={() => signOut(account).catch(showFailure)} />
       </ScreenScroll>
       <Footer>
         <Button

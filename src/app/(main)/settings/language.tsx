@@ -6,7 +6,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { useDeviceLanguage } from '@/hooks/useLanguage';
+import { useDeviceLanguage, useLanguage } from '@/hooks/useLanguage';
 import { type Language, LANGUAGES } from '@/i18n';
 import { playSelectionHaptic } from '@/services/haptics';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -19,6 +19,7 @@ function selectLanguage(language: Language | null): void {
 export default function LanguageScreen() {
   const { t } = useTranslation();
   const preferredLanguage = usePreferencesStore((state) => state.language);
+  const currentLanguage = useLanguage();
   const deviceLanguage = useDeviceLanguage();
   return (
     <Screen header={<TopBar title={t('profile.language.title')} />}>
@@ -34,7 +35,7 @@ export default function LanguageScreen() {
             <ListRow
               key={language}
               label={t(`profile.language.${language}`)}
-              caption={t(`profile.language.${language}Caption`)}
+              caption={language === currentLanguage ? undefined : t(`profile.language.${language}Caption`)}
               selected={preferredLanguage === language}
               onPress={() => selectLanguage(language)}
             />
