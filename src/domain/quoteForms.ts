@@ -63,7 +63,8 @@ export function createDeclineSchema(t: TFunction) {
 }
 
 /** A description that names the estimate's materials in the vendor's categories. Empty when there are none. */
-export function draftDescription(t: TFunction, estimate: Estimate, vendor: Vendor): string {
+export function draftDescription(t: TFunction, estimate: Estimate | undefined, vendor: Vendor): string {
+  if (!estimate) return '';
   const lines = filterVendorLines(vendor, estimate.lines);
   const work = SURFACES.flatMap((surface) => {
     const materialNames = lines.filter((line) => line.surface === surface).map((line) => line.materialName);

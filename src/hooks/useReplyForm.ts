@@ -8,7 +8,6 @@ import { isOpenRequest } from '@/domain/quotes';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showFailure, showToast } from '@/services/toast';
 import type { InboxRequest } from '@/types/api';
-import { formatNumber } from '@/utils/formatNumber';
 
 import { useUpdateQuote } from './useQuotes';
 
@@ -40,7 +39,7 @@ export function useReplyForm(request: InboxRequest) {
     isCorrecting,
     isEditing: isCorrecting || isOpenRequest(request),
     startCorrection() {
-      reset({ amount: formatNumber(request.replyAmountInr ?? 0), note: request.replyNote ?? '' });
+      reset({ amount: String(request.replyAmountInr), note: request.replyNote ?? '' });
       setIsCorrecting(true);
     },
     cancelCorrection: () => setIsCorrecting(false),

@@ -17,6 +17,7 @@ const INBOX_LISTS_KEY = [...LISTS_KEY, 'vendor'];
 const getDetailsKey = (id: string) => [...QUOTES_KEY, 'details', id];
 
 // staleTime is 0 throughout: the other party changes this data, and the socket may be down.
+// A detail's gcTime is 0, so that each opening starts from the list, which may be newer than the previous opening.
 
 export function createQuoteCountsQuery(api: ApiClient) {
   return queryOptions({
@@ -43,6 +44,7 @@ export function createQuoteRequestQuery(api: ApiClient, queryClient: QueryClient
     queryFn: () => api.sendRequest('get', '/quotes/{id}', { path: { id } }),
     initialData: () => findListedItem<QuoteRequest>(queryClient, REQUEST_LIST_KEY, id),
     staleTime: 0,
+    gcTime: 0,
   });
 }
 
@@ -65,6 +67,7 @@ export function createInboxRequestQuery(api: ApiClient, queryClient: QueryClient
     queryFn: () => api.sendRequest('get', '/quotes/inbox/{id}', { path: { id } }),
     initialData: () => findListedItem<InboxRequest>(queryClient, INBOX_LISTS_KEY, id),
     staleTime: 0,
+    gcTime: 0,
   });
 }
 

@@ -25,5 +25,7 @@ export function createVendorQuery(api: ApiClient, queryClient: QueryClient, id: 
     queryFn: () => api.sendRequest('get', '/vendors/{id}', { path: { id } }),
     initialData: () => findListedItem<Vendor>(queryClient, VENDOR_LISTS_KEY, id),
     staleTime: 0,
+    // Each opening starts from the list, which may be newer than the previous opening.
+    gcTime: 0,
   });
 }

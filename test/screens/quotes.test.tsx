@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getMaterial } from '../support/catalog';
 import { buildEstimate } from '../support/estimates';
@@ -106,6 +106,20 @@ describe('live updates', () => {
     expect(await screen.findByText('₹45,000')).toBeOnTheScreen();
   });
 
+  it('reopens a request with the reply that arrived since its last opening', async () => {
+    const request = await openQuotesTab();
+    await press(/Sahyadri/);
+    await screen.findByText('Your request');
+    await press('Back');
+    Object.assign(request, QUOTE);
+    await emitQuoteChange();
+    await screen.findByText('₹45,000');
+    server.isReachable = false;
+    await press(/Sahyadri/);
+    await screen.findByText('Your request');
+    expect(screen.getByText('₹45,000')).toBeOnTheScreen();
+  });
+
   it('leaves a reply unread while another tab is shown', async () => {
     const request = await openQuotesTab();
     await press('Home', 'tab');
@@ -177,6 +191,14 @@ describe('inbox', () => {
     await press('Send quote');
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(getQuoteBodies(server, 'PATCH')).toEqual([{ status: 'quoted', replyAmountInr, replyNote: null }]);
+  });
+
+  it('groups the amount’s digits only while the field is not focused', async () => {
+    await openInboxRequest();
+    await fillField('Amount', '145000');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,45,000');
+    fireEvent(screen.getByLabelText('Amount'), 'focus');
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('145000');
   });
 
   it('sends nothing for an ambiguous amount', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { createDeclineSchema } from '@/domain/quoteForms';
 import { useUpdateQuote } from '@/hooks/useQuotes';
 import { getFieldErrorMessage } from '@/services/apiError';
@@ -30,20 +31,18 @@ export function DeclineSheet({ requestId, onClose }: { requestId: string; onClos
   return (
     <Sheet
       title={t('quotes.decline.title')}
-      subtitle={t('quotes.decline.message')}
       onClose={onClose}
+      // The header and the footer stay short, which leaves the field visible above a small phone's keyboard.
       footer={
-        <>
-          <Button
-            variant="danger"
-            label={t('quotes.decline.confirm')}
-            busy={formState.isSubmitting}
-            onPress={submitDecline}
-          />
-          <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-        </>
+        <Button
+          variant="danger"
+          label={t('quotes.decline.confirm')}
+          busy={formState.isSubmitting}
+          onPress={submitDecline}
+        />
       }
     >
+      <Text tone="secondary">{t('quotes.decline.message')}</Text>
       <FormTextField
         control={control}
         name="reason"

@@ -21,7 +21,7 @@ export const InboxCard = memo(function InboxCard({ request }: { request: InboxRe
     .join(' · ');
 
   return (
-    <PressableCard onPress={() => router.push(`/inbox/${request.id}`)} className="gap-2.5 p-3.5">
+    <PressableCard onPress={() => router.navigate(`/inbox/${request.id}`)} className="gap-2.5 p-3.5">
       <PartyRow
         name={request.homeownerName ?? t('enums.role.homeowner')}
         caption={[request.homeownerCity, formatRelativeDay(request.createdAt)].filter(Boolean).join(' · ')}

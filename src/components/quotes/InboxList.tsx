@@ -39,7 +39,7 @@ export function InboxList({ vendorId }: { vendorId: string }) {
         action={{
           label: t('quotes.inbox.empty.action'),
           variant: 'secondary',
-          onPress: () => router.push(`/vendors/${vendorId}`),
+          onPress: () => router.navigate(`/vendors/${vendorId}`),
         }}
       />
     ) : (

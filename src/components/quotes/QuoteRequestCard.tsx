@@ -37,7 +37,7 @@ export const QuoteRequestCard = memo(function QuoteRequestCard({
     <Card className="overflow-hidden">
       <Pressable
         role="button"
-        onPress={() => router.push(`/quotes/${request.id}`)}
+        onPress={() => router.navigate(`/quotes/${request.id}`)}
         className="gap-3 p-3.5 active:bg-page"
       >
         {hasNewReply && (

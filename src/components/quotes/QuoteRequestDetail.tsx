@@ -45,7 +45,7 @@ export function QuoteRequestDetail({ request, onRefresh }: QuoteRequestDetailPro
     : {
         label: t('quotes.detail.askAnother'),
         onPress: () =>
-          router.push({ pathname: '/vendors', params: { estimateId: request.estimateId ?? undefined } }),
+          router.navigate({ pathname: '/vendors', params: { estimateId: request.estimateId ?? undefined } }),
       };
 
   return (

@@ -38,7 +38,7 @@ export function QuoteRequestList() {
         picture={pictures.materials}
         title={t('quotes.empty.title')}
         message={t('quotes.empty.message')}
-        action={{ label: t('quotes.empty.action'), onPress: () => router.push('/vendors') }}
+        action={{ label: t('quotes.empty.action'), onPress: () => router.navigate('/vendors') }}
       />
     );
   }

@@ -1,4 +1,5 @@
-import { type Control, Controller } from 'react-hook-form';
+import { useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -23,27 +24,28 @@ interface ReplyFieldsProps {
 
 export function ReplyFields({ control, autoFocus }: ReplyFieldsProps) {
   const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'amount' });
+  // The amount is edited as typed: the numeric keypad has no comma with which to repair the grouping.
+  const [isAmountFocused, setIsAmountFocused] = useState(false);
   return (
     <>
-      <Controller
-        control={control}
-        name="amount"
-        render={({ field, fieldState }) => (
-          <TextField
-            ref={field.ref}
-            label={t('quotes.reply.amount')}
-            prefix="₹"
-            autoFocus={autoFocus}
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onBlur={() => field.onChange(formatAmountText(field.value))}
-            inputMode="numeric"
-            enterKeyHint="done"
-            weight="semibold"
-            style={AMOUNT_STYLE}
-          />
-        )}
+      <TextField
+        ref={ref}
+        label={t('quotes.reply.amount')}
+        prefix="₹"
+        autoFocus={autoFocus}
+        value={isAmountFocused ? value : formatAmountText(value)}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+        onFocus={() => setIsAmountFocused(true)}
+        onBlur={() => setIsAmountFocused(false)}
+        inputMode="numeric"
+        enterKeyHint="done"
+        weight="semibold"
+        style={AMOUNT_STYLE}
       />
       <FormTextField
         control={control}

@@ -13,9 +13,10 @@ import { EstimateSelect } from './EstimateSelect';
 interface RequestFieldsProps {
   control: Control<RequestFormValues>;
   estimates: readonly Estimate[];
+  onSelectEstimate: (estimateId: string | null) => void;
 }
 
-export function RequestFields({ control, estimates }: RequestFieldsProps) {
+export function RequestFields({ control, estimates, onSelectEstimate }: RequestFieldsProps) {
   const { t } = useTranslation();
   const timelineOptions = TIMELINES.map((value) => ({ value, label: t(`quotes.timeline.${value}`) }));
   return (
@@ -35,7 +36,7 @@ export function RequestFields({ control, estimates }: RequestFieldsProps) {
             estimates={estimates}
             estimateId={field.value}
             error={fieldState.error?.message}
-            onChange={field.onChange}
+            onChange={onSelectEstimate}
           />
         )}
       />

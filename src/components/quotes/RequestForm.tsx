@@ -28,7 +28,10 @@ interface RequestFormProps {
 export function RequestForm({ vendor, estimates, initialEstimate }: RequestFormProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { control, formState, submitRequest, isSent, openRequest } = useRequestForm(vendor, initialEstimate);
+  const { control, formState, selectEstimate, submitRequest, isSent, openRequest } = useRequestForm(
+    vendor,
+    initialEstimate,
+  );
   const failureMessage = formState.errors.root?.message;
 
   useEffect(() => {
@@ -42,7 +45,7 @@ export function RequestForm({ vendor, estimates, initialEstimate }: RequestFormP
     <FooterNotice message={t('quotes.form.openRequest')}>
       <TextButton
         label={t('quotes.form.viewRequest')}
-        onPress={() => router.push(`/quotes/${openRequest.id}`)}
+        onPress={() => router.navigate(`/quotes/${openRequest.id}`)}
       />
     </FooterNotice>
   ) : (
@@ -53,13 +56,14 @@ export function RequestForm({ vendor, estimates, initialEstimate }: RequestFormP
     <Screen header={<TopBar title={t('quotes.form.title')} />} offlineMessage={t('quotes.form.offline')}>
       <ScreenScroll>
         <VendorIdentity vendor={vendor} />
-        <RequestFields control={control} estimates={estimates} />
+        <RequestFields control={control} estimates={estimates} onSelectEstimate={selectEstimate} />
       </ScreenScroll>
       <Footer banner={banner}>
+        {/* A sent form stays open if the user keeps unsaved changes on a screen below it. */}
         <Button
-          label={t('quotes.form.submit')}
-          disabled={isOffline}
-          busy={formState.isSubmitting || isSent}
+          label={isSent ? t('quotes.form.sent') : t('quotes.form.submit')}
+          disabled={isOffline || isSent}
+          busy={formState.isSubmitting}
           onPress={submitRequest}
           className="flex-1"
         />

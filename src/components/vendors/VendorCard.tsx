@@ -22,7 +22,7 @@ export const VendorCard = memo(function VendorCard({ vendor, isOwnListing, estim
   const { t } = useTranslation();
   return (
     <PressableCard
-      onPress={() => router.push({ pathname: '/vendors/[id]', params: { id: vendor.id, estimateId } })}
+      onPress={() => router.navigate({ pathname: '/vendors/[id]', params: { id: vendor.id, estimateId } })}
       className="p-[5px]"
     >
       <VendorPictures vendor={vendor} className="h-[84px] rounded-[15px]" />

@@ -28,16 +28,17 @@ export function VendorDetail({ vendor, estimateId }: { vendor: Vendor; estimateI
   const canRequest = vendor.acceptsRequests && !isOwnListing;
   const latestRequest = useQuoteRequests().data?.find((request) => request.vendor.id === vendor.id);
 
-  const inboxAction = { label: t('vendors.openInbox'), onPress: () => router.push('/inbox') };
+  const inboxAction = { label: t('vendors.openInbox'), onPress: () => router.navigate('/inbox') };
   const requestAction = {
     label: t('vendors.requestQuote'),
-    onPress: () => router.push({ pathname: '/quotes/new', params: { vendorId: vendor.id, estimateId } }),
+    onPress: () => router.navigate({ pathname: '/quotes/new', params: { vendorId: vendor.id, estimateId } }),
   };
   const callAction = { label: t('vendors.callVendor'), onPress: () => dialPhoneNumber(vendor.phoneNumber) };
   const homeownerAction = vendor.acceptsRequests ? requestAction : callAction;
 
   return (
     <HeroScreen
+      title={vendor.name}
       hero={<VendorPictures vendor={vendor} fullSize className="aspect-[3/2] w-full" />}
       footer={
         <Footer>
@@ -73,7 +74,7 @@ export function VendorDetail({ vendor, estimateId }: { vendor: Vendor; estimateI
             icon="receipt-outline"
             label={t('vendors.latestRequest')}
             value={`${t(`quotes.status.${latestRequest.status}`)} · ${formatRelativeDay(latestRequest.createdAt)}`}
-            onPress={() => router.push(`/quotes/${latestRequest.id}`)}
+            onPress={() => router.navigate(`/quotes/${latestRequest.id}`)}
           />
         )}
       </ListGroup>
