@@ -4,7 +4,7 @@ import type { ProfileUpdate, User } from '@/types/api';
 
 import { useAccount } from './useAccount';
 
-const USER_QUERY_KEY = ['/me'];
+export const USER_QUERY_KEY = ['/me'];
 
 export function useUser(): User {
   const { api, session } = useAccount();
