@@ -21,7 +21,7 @@ async function saveBoard(page, session) {
   return (await listMoodboards(session))[0];
 }
 
-test('a generated Minimal bedroom lists its palette, materials and plants, and appears in Saved', async ({
+test('acceptance check 9: a generated Minimal bedroom lists its palette, materials and plants, and appears in Saved', async ({
   page,
   homeowner,
 }) => {

@@ -85,6 +85,16 @@ test('saved moodboards', async ({ page, homeowner, capture }) => {
   await capture('moodboards-removed');
 });
 
+test('moodboard that the server refuses', async ({ page, homeowner, capture }) => {
+  const json = { code: 'limit_reached', message: 'You can save up to 200 moodboards', fieldErrors: {} };
+  await page.route('**/moodboards/*-*', (route) => route.fulfill({ status: 422, json }));
+  await openApp(page, homeowner, '/moodboards/new');
+  await generateBoard(page, 'Bedroom', 'Minimal');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Discard/).waitFor();
+  await capture('moodboards-board-refused');
+});
+
 test('moodboard with archived items and a pet warning', async ({ page, capture }) => {
   const petOwner = await createHomeowner({ hasPets: true });
   const plantNames = ['Philodendron oxycardium', 'Rubber plant', 'Spider plant'];

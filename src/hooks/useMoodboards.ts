@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findByIds } from '@/domain/indexById';
 import { extractDraft, MAX_MOODBOARD_COUNT } from '@/domain/moodboard';
-import { ApiError, getFieldErrorMessage } from '@/services/apiError';
+import { ApiError, getErrorMessage } from '@/services/apiError';
 import { playSelectionHaptic } from '@/services/haptics';
 import { createNoteQuery, fetchDraft, findMoodboard, requestNote } from '@/services/moodboards';
 import { showErrorToast, showFailure } from '@/services/toast';
@@ -30,10 +30,14 @@ export function useMoodboardDraft(boardId: string): MoodboardDraft | undefined {
 
 /** `generateDraft` replaces the draft of `boardId`, then requests its note in the background. */
 export function useDraftGeneration() {
+  const { t } = useTranslation();
   const account = useAccount();
   const { mutate, isPending } = useMutation({
     mutationFn: (request: MoodboardDraftRequest) => fetchDraft(account.api, request),
-    onError: (error) => showErrorToast(getFieldErrorMessage(error, 'styleId')),
+    onError: (error) => {
+      const isStyleRefused = error instanceof ApiError && 'styleId' in error.fieldErrors;
+      showErrorToast(isStyleRefused ? t('moodboards.styleUnavailable') : getErrorMessage(error));
+    },
     // The draft can contain items newer than the cached catalog, and a refusal can mean an archived style.
     onSettled: () => {
       for (const path of CATALOG_PATHS) void account.queryClient.invalidateQueries({ queryKey: [path] });

@@ -3,6 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 
 import { buildAdminVendor, FakeAdmin } from '../support/admin';
 import { expectText, openAdmin } from '../support/adminScreens';
+import { HttpError } from '../support/fakeServer';
 import { fillField, press, server } from '../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
@@ -69,6 +70,16 @@ describe('vendor linking', () => {
     await lookUpAccount(admin.addUser({ vendorId: 'other-vendor' }).id);
     await expectText(/is linked to Mitti Studio/);
     expect(screen.getByRole('button', { name: 'Link account' })).toBeDisabled();
+  });
+
+  it('reports an account that was linked elsewhere after its lookup', async () => {
+    server.on('PUT /admin/vendors/{id}/owner', () => {
+      throw new HttpError(422, 'validation_failed', 'Invalid', { userId: 'Refused' });
+    });
+    await openVendor();
+    await lookUpAccount(admin.addUser().id);
+    await press('Link account');
+    await expectText('This account has just been deleted or linked to another vendor');
   });
 
   it('warns that replacing the account declines open requests', async () => {

@@ -1,9 +1,13 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { materials, styles } from '../support/catalog';
 import { HttpError } from '../support/fakeServer';
 import { buildDraft, buildMoodboard } from '../support/moodboards';
 import { fillField, press, renderApp, server, setOnline } from '../support/renderApp';
+
+// With the default timer, a draft would render after the act() of the press that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 let noteResolvers;
 
@@ -71,6 +75,15 @@ describe('generating', () => {
     await press('Generate');
     expect(await screen.findByText(/Can’t reach Aangan/)).toBeOnTheScreen();
     expect(getPathname()).toBe('/moodboards/new');
+  });
+
+  it('reports a style that was archived after the form opened', async () => {
+    server.on('POST /moodboards/drafts', () => {
+      throw new HttpError(422, 'validation_failed', 'Invalid', { styleId: 'Refused' });
+    });
+    await renderApp('/moodboards/new');
+    await press('Generate');
+    expect(await screen.findByText('This style is no longer listed')).toBeOnTheScreen();
   });
 
   it('shows a material that is newer than the cached catalog', async () => {

@@ -18,7 +18,12 @@ export function CityForm({ entry }: { entry: City | undefined }) {
   const { control } = form;
 
   return (
-    <EntryForm section="cities" entry={entry} form={form}>
+    <EntryForm
+      section="cities"
+      entry={entry}
+      form={form}
+      refusalMessages={{ name: t('admin.city.duplicate') }}
+    >
       <NameField control={control} name="name" />
       <TextEntryField control={control} name="state" label={t('admin.city.state')} autoCapitalize="words" />
       <SelectField

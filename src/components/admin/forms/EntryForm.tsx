@@ -11,7 +11,7 @@ import { TopBar } from '@/components/layout/TopBar';
 import { Notice } from '@/components/ui/Notice';
 import { type Entry, type EntryWrite, isArchived, type Section, setArchived } from '@/domain/admin/sections';
 import { useSaveEntry } from '@/hooks/useAdmin';
-import { getFieldErrors } from '@/services/adminErrors';
+import { ApiError } from '@/services/apiError';
 import { playSuccessHaptic } from '@/services/haptics';
 import { navigateBack } from '@/services/navigation';
 import { showFailure, showToast } from '@/services/toast';
@@ -26,6 +26,8 @@ interface EntryFormProps<S extends Section, Values extends FieldValues> {
   /** Undefined when the form creates an entry. */
   entry: Entry<S> | undefined;
   form: UseFormReturn<Values, unknown, EntryWrite<S>>;
+  /** Replaces the server's English message for a field that passes the form's schema but can still be refused. */
+  refusalMessages?: Partial<Record<FieldPath<Values>, string>>;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function EntryForm<S extends Section, Values extends FieldValues>({
   section,
   entry,
   form,
+  refusalMessages,
   children,
 }: EntryFormProps<S, Values>) {
   const { t } = useTranslation();
@@ -50,11 +53,12 @@ export function EntryForm<S extends Section, Values extends FieldValues>({
 
   function showSaveError(error: unknown) {
     const isVisibleField = (name: string): name is FieldPath<Values> => fieldViews.has(name);
-    const fieldErrors = getFieldErrors(error);
-    for (const { name, message } of fieldErrors) {
-      if (isVisibleField(name)) form.setError(name, { message });
+    const fieldErrors = error instanceof ApiError ? error.fieldErrors : {};
+    const refusedNames = Object.keys(fieldErrors).filter(isVisibleField);
+    for (const name of refusedNames) {
+      form.setError(name, { message: refusalMessages?.[name] ?? fieldErrors[name] });
     }
-    if (!fieldErrors.some(({ name }) => isVisibleField(name))) showFailure(error);
+    if (refusedNames.length === 0) showFailure(error);
   }
 
   function announceSuccess(action: EntryAction) {

@@ -33,7 +33,12 @@ export function TemplateForm({ entry }: { entry: Template | undefined }) {
     .map((style) => ({ value: style.id, label: style.name }));
 
   return (
-    <EntryForm section="templates" entry={entry} form={form}>
+    <EntryForm
+      section="templates"
+      entry={entry}
+      form={form}
+      refusalMessages={{ roomType: t('admin.template.duplicate') }}
+    >
       <ImageField
         control={control}
         name="imageUrl"

@@ -4,8 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdminVendors, useSetVendorOwner } from '@/hooks/useAdmin';
-import { translateServerMessage } from '@/services/adminErrors';
-import { getFieldErrorMessage } from '@/services/apiError';
+import { ApiError, getErrorMessage } from '@/services/apiError';
 import { playSuccessHaptic } from '@/services/haptics';
 import { showToast } from '@/services/toast';
 import type { AdminVendor, User } from '@/types/api';
@@ -24,6 +23,7 @@ export function ConfirmLinkSheet({ vendor, user, onBack, onClose }: ConfirmLinkS
   const linking = useSetVendorOwner(vendor.id);
   const ownedVendor = useAdminVendors().data?.find(({ id }) => id === user.vendorId);
   const replacesOwner = !ownedVendor && vendor.ownerUserId !== null && vendor.ownerUserId !== user.id;
+  const isAccountRefused = linking.error instanceof ApiError && 'userId' in linking.error.fieldErrors;
 
   function linkAccount() {
     linking.mutate(user.id, {
@@ -65,7 +65,10 @@ export function ConfirmLinkSheet({ vendor, user, onBack, onClose }: ConfirmLinkS
         />
       )}
       {linking.isError && (
-        <Notice tone="red" message={translateServerMessage(getFieldErrorMessage(linking.error, 'userId'))} />
+        <Notice
+          tone="red"
+          message={isAccountRefused ? t('admin.account.unavailable') : getErrorMessage(linking.error)}
+        />
       )}
     </Sheet>
   );

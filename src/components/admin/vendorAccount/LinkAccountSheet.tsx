@@ -23,7 +23,7 @@ export function LinkAccountSheet({ vendor, onClose }: { vendor: AdminVendor; onC
   function showLookupError(error: Error) {
     const isUnknown = error instanceof ApiError && error.status === 404;
     setError('idText', {
-      message: isUnknown ? t('admin.serverErrors.unknownAccount') : getErrorMessage(error),
+      message: isUnknown ? t('admin.account.unknownId') : getErrorMessage(error),
     });
   }
 
