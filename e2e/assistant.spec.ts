@@ -36,7 +36,10 @@ async function createNoisePng(page, width, height) {
   return Buffer.from(dataUrl.split(',')[1], 'base64');
 }
 
-test('explains a denied camera permission, and text chat still works', async ({ page, homeowner }) => {
+test('acceptance check 6: explains a denied camera permission, and text chat still works', async ({
+  page,
+  homeowner,
+}) => {
   await denyCamera(page);
   await openApp(page, homeowner, '/assistant/new');
 
@@ -48,7 +51,11 @@ test('explains a denied camera permission, and text chat still works', async ({ 
   await expect(getText(page, SAMPLE_REPLY)).toBeVisible();
 });
 
-test('disables Send and shows the banner while offline', async ({ page, context, homeowner }) => {
+test('acceptance check 7: disables Send and shows the banner while offline', async ({
+  page,
+  context,
+  homeowner,
+}) => {
   await openApp(page, homeowner, '/assistant/new');
   await getMessageField(page).fill('Which floor stays cool?');
 
@@ -60,7 +67,10 @@ test('disables Send and shows the banner while offline', async ({ page, context,
   await expect(getButton(page, 'Send')).toBeEnabled();
 });
 
-test('marks a message failed on a model error, and Retry resends it', async ({ page, homeowner }) => {
+test('acceptance check 8: marks a message failed on a model error, and Retry resends it', async ({
+  page,
+  homeowner,
+}) => {
   await openApp(page, homeowner, '/assistant/new');
 
   await sendText(page, `[error] ${homeowner.user.id}`);

@@ -1,6 +1,6 @@
 import type { Conversation, Message } from '@/types/api';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 
 export interface ChatDraft {
   text: string;

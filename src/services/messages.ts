@@ -1,4 +1,6 @@
 import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { ChatDraft, ChatMessage } from '@/domain/chat';
 import { getChatStore } from '@/stores/chatStore';
@@ -35,12 +37,15 @@ export async function sendMessage(account: Account, message: ChatMessage): Promi
     // Idempotent. It also restores a conversation that another device deleted, and its short timeout
     // detects an unresponsive server early.
     await account.api.sendRequest('post', '/conversations', { body: { id: message.conversationId } });
-    await cacheExchange(account.queryClient, await requestReply(account, message));
+    const exchange = await requestReply(account, message);
+    await cacheExchange(account.queryClient, exchange);
     removeMessages(({ id }) => id === message.id);
+    if (exchange.reply) AccessibilityInfo.announceForAccessibility(t('assistant.replied'));
   } catch (error) {
     const isDailyLimit = error instanceof ApiError && error.code === 'daily_limit_reached';
     const failure = { message: getErrorMessage(error), isDailyLimit };
     updateMessage(message.id, { status: 'failed', failure });
+    AccessibilityInfo.announceForAccessibility(failure.message);
   }
 }
 

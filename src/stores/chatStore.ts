@@ -19,10 +19,12 @@ export interface ChatState extends PersistedChatState {
   addMessage: (message: ChatMessage) => void;
   updateMessage: (id: string, changes: Partial<ChatMessage>) => void;
   removeMessages: (predicate: (message: ChatMessage) => boolean) => void;
+  /** Moves an outbox message into a draft, after any text that the draft already has. */
+  moveToDraft: (message: ChatMessage, draftKey: string) => void;
   recordUpload: (id: string, photoUrl: string, photoUri: string) => void;
 }
 
-export type ChatStore = ReturnType<typeof createChatStore>;
+type ChatStore = ReturnType<typeof createChatStore>;
 
 const storesByStorage = new WeakMap<StateStorage, ChatStore>();
 
@@ -58,6 +60,15 @@ function createChatStore(storage: StateStorage) {
 
         removeMessages(predicate) {
           set({ outbox: get().outbox.filter((message) => !predicate(message)) });
+        },
+
+        moveToDraft({ id, text, photoUri }, draftKey) {
+          const draft = get().drafts[draftKey] ?? EMPTY_DRAFT;
+          get().updateDraft(draftKey, {
+            text: `${draft.text}\n${text}`.trim(),
+            photoUri: photoUri ?? draft.photoUri,
+          });
+          get().removeMessages((message) => message.id === id);
         },
 
         recordUpload(id, photoUrl, photoUri) {

@@ -1,7 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import { pickPhoto } from '@/services/photos';
+import { signOut } from '@/services/session';
+import { useSessionStore } from '@/stores/sessionStore';
 
 import { buildMessage, FakeAssistant } from '../support/assistant';
 import { buildUser, HttpError } from '../support/fakeServer';
@@ -33,12 +36,6 @@ const getSentBodies = () =>
     .filter(({ method, path }) => method === 'POST' && path.endsWith('/messages'))
     .map(({ body }) => body);
 
-async function killApp() {
-  await closeApp();
-  // A mounted navigator would receive the next launch's navigation actions.
-  screen.unmount();
-}
-
 async function sendText(text) {
   await fillField('Message', text);
   await press('Send');
@@ -60,6 +57,16 @@ describe('chat', () => {
     expect(screen.getByRole('heading', { name: 'Damp wall' })).toBeOnTheScreen();
     await press('Lime plaster');
     expect(app.getPathname()).toBe('/materials/lime-plaster');
+  });
+
+  it('announces the reply to a screen reader', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await renderApp('/assistant/new');
+
+    await sendText('Damp wall');
+
+    await findReplyChip();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('The assistant replied');
   });
 
   it('warns on the chip of an unsafe plant when the user has pets', async () => {
@@ -92,7 +99,7 @@ describe('chat', () => {
     await renderApp('/assistant/new');
     await sendText('Damp wall');
     await findReplyChip();
-    await killApp();
+    await closeApp();
     server.isReachable = false;
 
     await launchApp(`/assistant/${[...assistant.conversations.keys()][0]}`);
@@ -108,7 +115,7 @@ describe('chat', () => {
     await renderApp('/assistant/new');
     await fillField('Message', 'Half a question');
     await attachPhoto();
-    await killApp();
+    await closeApp();
 
     await launchApp('/assistant/new');
 
@@ -169,6 +176,23 @@ describe('failed messages', () => {
     expect(screen.queryByText('Not sent')).toBeNull();
   });
 
+  it("keeps the new chat's draft on Edit of another chat's only message", async () => {
+    await renderApp('/assistant');
+    await screen.findByText('Ask about your home');
+    await press('New chat');
+    server.isReachable = false;
+    await sendText('Damp wall');
+    await press('Back');
+    await press('New chat');
+    await fillField('Message', 'Which floor?');
+    await press('Back');
+
+    await press('Damp wall, Not sent');
+    await press('Edit message');
+
+    expect(await screen.findByLabelText('Message')).toHaveProp('value', 'Which floor?\nDamp wall');
+  });
+
   it('shows the reply, not Retry, when only the response was lost', async () => {
     server.on('POST /conversations/{id}/messages', ({ params, body }) => {
       assistant.addExchange(params.id, body);
@@ -188,7 +212,7 @@ describe('failed messages', () => {
     server.isReachable = false;
     await sendText('Damp wall');
     await screen.findByText('Not sent');
-    await killApp();
+    await closeApp();
     server.isReachable = true;
 
     await launchApp('/assistant');
@@ -233,6 +257,18 @@ describe('photos', () => {
     expect(openSettings).toHaveBeenCalled();
   });
 
+  it('erases the file of an attached photo at sign-out', async () => {
+    const photoFile = new File(Paths.cache, 'ImageManipulator', 'room.jpg');
+    photoFile.create({ intermediates: true });
+    pickPhoto.mockResolvedValue(photoFile.uri);
+    await renderApp('/assistant/new');
+    await attachPhoto();
+
+    await act(() => signOut(useSessionStore.getState().account));
+
+    expect(photoFile.exists).toBe(false);
+  });
+
   it('reports a photo that cannot be decoded', async () => {
     pickPhoto.mockRejectedValue(new Error('Decoding failed'));
     await renderApp('/assistant/new');
@@ -254,7 +290,7 @@ describe('conversation list', () => {
 
     await press('Back');
 
-    expect(await findButton('Damp wall, today')).toBeOnTheScreen();
+    expect(await findButton('Damp wall, Today')).toBeOnTheScreen();
   });
 
   it('deletes a conversation after confirmation', async () => {

@@ -42,7 +42,7 @@ export function Chat({ conversationId, focusItemId, onConversationChange }: Chat
   const [viewedPhoto, setViewedPhoto] = useState<string | null>(null);
   const isHydrated = useChatStore((state) => state.isHydrated);
   const updateDraft = useChatStore((state) => state.updateDraft);
-  const removeMessages = useChatStore((state) => state.removeMessages);
+  const moveToDraft = useChatStore((state) => state.moveToDraft);
 
   const newChatDraftKey = `new/${focusItemId ?? ''}`;
   const draftKey = conversationId ?? newChatDraftKey;
@@ -57,11 +57,10 @@ export function Chat({ conversationId, focusItemId, onConversationChange }: Chat
     if (conversationId === null) onConversationChange(message.conversationId);
   }
 
-  function editMessage({ id, text, photoUri = null }: ChatMessage) {
+  function editMessage(message: ChatMessage) {
     const isOnlyMessage = messages.length === 1;
-    updateDraft(isOnlyMessage ? newChatDraftKey : draftKey, { text, photoUri });
     if (isOnlyMessage) onConversationChange(null);
-    removeMessages((message) => message.id === id);
+    moveToDraft(message, isOnlyMessage ? newChatDraftKey : draftKey);
   }
 
   if (!isHydrated || (!isAvailable && !query.error)) {

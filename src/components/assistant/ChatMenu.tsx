@@ -17,8 +17,7 @@ export function ChatMenu({ conversationId, title }: { conversationId: string; ti
       <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setOpenSheet('menu')} />
       {openSheet === 'menu' && (
         <ActionSheet
-          title={t('assistant.title')}
-          subtitle={title}
+          title={title}
           actions={[
             { label: t('assistant.newChat'), icon: 'add', onPress: () => router.replace('/assistant/new') },
             {

@@ -66,7 +66,7 @@ export function Composer({ draftKey, attachment, canSend, onSend, onViewPhoto }:
           busy={attachment.isCompressing}
           onPress={attachment.open}
         />
-        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-3.5 py-2.5">
+        <View className="min-h-11 flex-1 justify-center rounded-[22px] bg-fill px-3.5">
           <TextInput
             multiline
             aria-label={t('assistant.messageLabel')}
@@ -74,7 +74,7 @@ export function Composer({ draftKey, attachment, canSend, onSend, onViewPhoto }:
             value={draft.text}
             style={{ fontSize: typeScale.body.size }}
             onChangeText={(text) => updateDraft({ text })}
-            className="max-h-28 py-0 web:outline-none web:[field-sizing:content]"
+            className="max-h-32 py-3 web:outline-none web:[field-sizing:content]"
           />
         </View>
         <IconButton

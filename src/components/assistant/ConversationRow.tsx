@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { roomPictures } from '@/config/pictures';
 import type { ConversationSummary } from '@/domain/chat';
 import { useCatalogItems } from '@/hooks/useCatalogItems';
-import { formatRelativeDay } from '@/utils/formatDate';
 
+import { formatDayLabel } from './formatDayLabel';
 import { ItemPicture } from './ItemPicture';
 
 const COVER_CLASSES = 'h-[88px] w-[88px] rounded-[15px]';
@@ -29,7 +29,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { id, preview, coverItemId, updatedAt, hasFailedMessage } = conversation;
   const [coverItem] = useCatalogItems(coverItemId ? [coverItemId] : []);
   const title = conversation.title || t('assistant.photo.label');
-  const status = hasFailedMessage ? t('assistant.notSent') : formatRelativeDay(updatedAt);
+  const status = hasFailedMessage ? t('assistant.notSent') : formatDayLabel(updatedAt);
 
   return (
     <View className="justify-center">

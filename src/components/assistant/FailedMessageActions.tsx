@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { type ChatMessage, isDraftEmpty } from '@/domain/chat';
+import type { ChatMessage } from '@/domain/chat';
 import { useAccount } from '@/hooks/useAccount';
 import { useChatDraft } from '@/hooks/useChatStore';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -24,6 +24,8 @@ export function FailedMessageActions({ message, canSend, onEdit }: FailedMessage
   const isOffline = useIsOffline();
   const [draft] = useChatDraft(message.conversationId);
   const { failure } = message;
+  // A draft holds one photo, so editing must not replace it with the message's.
+  const canEdit = message.isLocal && !(message.photoUri && draft.photoUri);
 
   return (
     <View className="gap-2">
@@ -34,8 +36,7 @@ export function FailedMessageActions({ message, canSend, onEdit }: FailedMessage
             {t('assistant.notSent')}
           </Text>
         </View>
-        {/* Editing replaces the draft, so it is offered only while the draft is empty. */}
-        {message.isLocal && isDraftEmpty(draft) && (
+        {canEdit && (
           <IconButton icon="create-outline" label={t('assistant.edit')} onPress={() => onEdit(message)} />
         )}
         <Button

@@ -6,9 +6,9 @@ import { type PagedQuery, useNextPage } from '@/components/layout/useNextPage';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/config/theme';
 import type { ChatMessage } from '@/domain/chat';
-import { formatRelativeDay } from '@/utils/formatDate';
 
 import { FailedMessageActions } from './FailedMessageActions';
+import { formatDayLabel } from './formatDayLabel';
 import { QuestionBubble } from './QuestionBubble';
 import { ReplyBubble } from './ReplyBubble';
 import { TypingIndicator } from './TypingIndicator';
@@ -38,7 +38,7 @@ export function MessageList({ messages, query, canSend, onEdit, onViewPhoto }: M
       <View className="gap-2.5 pt-2.5">
         {startsDay && (
           <Text variant="caption" tone="muted" className="text-center">
-            {capitalizeFirstLetter(formatRelativeDay(message.createdAt))}
+            {formatDayLabel(message.createdAt)}
           </Text>
         )}
         {message.role === 'user' ? (
@@ -69,10 +69,6 @@ export function MessageList({ messages, query, canSend, onEdit, onViewPhoto }: M
       contentContainerStyle={styles.content}
     />
   );
-}
-
-function capitalizeFirstLetter(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 // The list is inverted: `flex-end` is the top of the screen, and `paddingTop` the bottom.
