@@ -60,9 +60,10 @@ export const test = base.extend({
     provide(async (name, target = page) => {
       await target.waitForTimeout(400);
       await target.waitForFunction(() =>
-        [...document.images].every(
-          (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
-        ),
+        [...document.images].every((image) => {
+          const { top, left, bottom, right } = image.getBoundingClientRect();
+          return image.complete || bottom <= 0 || right <= 0 || top >= innerHeight || left >= innerWidth;
+        }),
       );
       await target.screenshot({ path: `screenshots/${target.viewportSize().width}/${name}.png` });
     }),

@@ -37,9 +37,6 @@ export const gradients = {
   green: [colors['green-fill'], '#CFE9D8'],
   amber: [colors['amber-fill'], '#F9E3AC'],
   red: [colors['red-fill'], '#F6D2C9'],
-  blue: [colors['blue-fill'], colors['blue-fill']],
-  neutral: [colors.fill, colors.fill],
-  white: [colors.card, colors.card],
   statusBar: ['rgba(250, 251, 249, 0.92)', 'rgba(250, 251, 249, 0)'],
   pictureCaption: ['rgba(20, 32, 26, 0)', 'rgba(20, 32, 26, 0.8)'],
 } as const;

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { Toast } from 'toastify-react-native';
 
@@ -39,7 +39,7 @@ export async function closeApp() {
     useSessionStore.setState({ account: null });
   });
   // A navigator that stays mounted would receive the navigation actions of the next launch.
-  cleanup();
+  await cleanupAsync();
 }
 
 /** Launches the app signed in. `records` are the user's synced records on the server, by resource. */

@@ -11,7 +11,7 @@ export function AskButton({ itemId, className }: { itemId: string; className?: s
       variant="secondary"
       icon="chatbubble-outline"
       label={t('common.ask')}
-      onPress={() => router.push(`/assistant/new?focusItemId=${itemId}`)}
+      onPress={() => router.navigate(`/assistant/new?focusItemId=${itemId}`)}
       className={className}
     />
   );

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { sizes } from '@/config/theme';
@@ -7,9 +7,13 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 
 import { useRefreshControl } from './useRefreshControl';
 
+// About one row beyond the screen. Every mounted row can render again on a search keystroke.
+const DRAW_DISTANCE = 100;
+
 interface ScreenListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<FlashListRef<Item>>;
+  /** The list returns to its top when this changes, for example with the search text. */
+  scrollResetKey?: string;
 }
 
 function RowGap() {
@@ -17,11 +21,21 @@ function RowGap() {
 }
 
 /** The virtualized body of a Screen. With `numColumns`, give each cell a horizontal margin of half a gap. */
-export function ScreenList<Item>({ onRefresh, numColumns = 1, ...props }: ScreenListProps<Item>) {
+export function ScreenList<Item>({
+  onRefresh,
+  scrollResetKey,
+  numColumns = 1,
+  ...props
+}: ScreenListProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [scrollResetKey]);
+
   return (
     <FlashList
+      ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       numColumns={numColumns}
       ItemSeparatorComponent={RowGap}
       keyboardShouldPersistTaps="handled"

@@ -34,7 +34,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 navigation.navigate(route.name);
               }}
               className="flex-1 items-center justify-center pt-1 active:opacity-60"
-              style={{ height: sizes.tabBar }}
+              style={{ minHeight: sizes.tabBar }}
             >
               {tabBarIcon?.({ focused, color: colors[tone], size: 23 })}
               <Text

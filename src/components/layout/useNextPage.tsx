@@ -23,7 +23,7 @@ export function useNextPage(query: PagedQuery) {
     ListFooterComponent: query.isFetchingNextPage ? (
       <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} className="h-14" />
     ) : (
-      <TextButton label={t('quotes.showMore')} onPress={fetchNextPage} className="mt-3" />
+      <TextButton label={t('common.showMore')} onPress={fetchNextPage} className="mt-3" />
     ),
   };
 }

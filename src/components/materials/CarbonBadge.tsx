@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeTone } from '@/components/ui/Badge';
@@ -7,7 +8,7 @@ function getScoreTone(score: number): BadgeTone {
   return score === 3 ? 'amber' : 'red';
 }
 
-export function CarbonBadge({ score }: { score: number }) {
+export const CarbonBadge = memo(function CarbonBadge({ score }: { score: number }) {
   const { t } = useTranslation();
   return <Badge tone={getScoreTone(score)} icon="leaf" label={t('materials.carbonScore', { score })} />;
-}
+});

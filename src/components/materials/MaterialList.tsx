@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -9,6 +8,7 @@ import type { Material } from '@/types/api';
 
 import { MaterialRow } from './MaterialRow';
 
+const getMaterialId = (material: Material) => material.id;
 const renderMaterial = ({ item }: { item: Material }) => <MaterialRow material={item} />;
 
 interface MaterialListProps {
@@ -17,17 +17,15 @@ interface MaterialListProps {
   queryKey: string;
 }
 
-export function MaterialList({ materials, queryKey }: MaterialListProps) {
+export const MaterialList = memo(function MaterialList({ materials, queryKey }: MaterialListProps) {
   const { t } = useTranslation();
   const { refresh } = useAccount();
-  const listRef = useRef<FlashListRef<Material>>(null);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [queryKey]);
 
   return (
     <ScreenList
-      ref={listRef}
+      scrollResetKey={queryKey}
       data={materials}
+      keyExtractor={getMaterialId}
       renderItem={renderMaterial}
       onRefresh={refresh}
       ListHeaderComponent={
@@ -37,4 +35,4 @@ export function MaterialList({ materials, queryKey }: MaterialListProps) {
       }
     />
   );
-}
+});

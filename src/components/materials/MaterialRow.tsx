@@ -24,7 +24,7 @@ export const MaterialRow = memo(function MaterialRow({ material, children }: Mat
   return (
     <View>
       <PressableCard
-        onPress={() => router.push(`/materials/${material.id}`)}
+        onPress={() => router.navigate(`/materials/${material.id}`)}
         className="flex-row gap-3 p-[5px]"
       >
         <Picture source={material.thumbnailUrl} className="min-h-[88px] w-[88px] rounded-[15px]" />

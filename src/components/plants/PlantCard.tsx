@@ -19,7 +19,7 @@ export const PlantCard = memo(function PlantCard({ plant }: { plant: Plant }) {
     <View className="mx-[5px] mb-2.5 grow">
       <PressableCard
         aria-label={[plant.name, caption, plant.petSafe && t('plants.petSafe')].filter(Boolean).join(', ')}
-        onPress={() => router.push(`/plants/${plant.id}`)}
+        onPress={() => router.navigate(`/plants/${plant.id}`)}
         className="grow p-[5px]"
       >
         <View className="aspect-square rounded-[15px] bg-fill p-2">

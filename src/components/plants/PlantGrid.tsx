@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,9 +11,6 @@ import type { Plant } from '@/types/api';
 
 import { PlantCard } from './PlantCard';
 
-// About half a row. Every mounted card can render again on a search keystroke.
-const DRAW_DISTANCE = 120;
-
 const getPlantId = (plant: Plant) => plant.id;
 const renderPlant = ({ item }: { item: Plant }) => <PlantCard plant={item} />;
 
@@ -24,21 +20,17 @@ interface PlantGridProps {
   queryKey: string;
 }
 
-export function PlantGrid({ plants, queryKey }: PlantGridProps) {
+export const PlantGrid = memo(function PlantGrid({ plants, queryKey }: PlantGridProps) {
   const { t } = useTranslation();
   const { refresh } = useAccount();
-  const listRef = useRef<FlashListRef<Plant>>(null);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0 }), [queryKey]);
 
   return (
     <ScreenList
-      ref={listRef}
+      scrollResetKey={queryKey}
       numColumns={2}
       data={plants}
       keyExtractor={getPlantId}
       renderItem={renderPlant}
-      drawDistance={DRAW_DISTANCE}
       // The cards have their own margin: the last cell gets no separator, so its card would be taller.
       ItemSeparatorComponent={null}
       onRefresh={refresh}
@@ -50,10 +42,10 @@ export function PlantGrid({ plants, queryKey }: PlantGridProps) {
           <TextButton
             icon="leaf-outline"
             label={t('airKits.mine')}
-            onPress={() => router.push('/air-kits')}
+            onPress={() => router.navigate('/air-kits')}
           />
         </View>
       }
     />
   );
-}
+});

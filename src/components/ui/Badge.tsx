@@ -1,4 +1,7 @@
+import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
+import { View } from 'react-native';
 
 import { gradients } from '@/config/theme';
 
@@ -14,6 +17,8 @@ const TEXT_TONES = {
   white: 'secondary',
 } as const;
 
+const FILL_CLASSES = { blue: 'bg-blue-fill', neutral: 'bg-fill', white: 'bg-card' } as const;
+
 export type BadgeTone = keyof typeof TEXT_TONES;
 
 interface BadgeProps {
@@ -22,19 +27,32 @@ interface BadgeProps {
   icon?: IconName;
 }
 
+const BADGE_CLASSES =
+  'min-h-6 max-w-full flex-row items-center gap-1 overflow-hidden rounded-full px-2.5 py-0.5';
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 1 };
+
 /** Place badges in a `flex-row` parent, so that each is as wide as its label. */
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
-  return (
-    <LinearGradient
-      colors={gradients[tone]}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      className="min-h-6 max-w-full flex-row items-center gap-1 overflow-hidden rounded-full px-2.5 py-0.5"
-    >
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  const content = (
+    <>
       {icon && <Icon name={icon} size={12} color={TEXT_TONES[tone]} />}
       <Text variant="micro" weight="semibold" tone={TEXT_TONES[tone]} className="shrink">
         {label}
       </Text>
-    </LinearGradient>
+    </>
   );
-}
+  if (tone === 'green' || tone === 'amber' || tone === 'red') {
+    return (
+      <LinearGradient
+        colors={gradients[tone]}
+        start={GRADIENT_START}
+        end={GRADIENT_END}
+        className={BADGE_CLASSES}
+      >
+        {content}
+      </LinearGradient>
+    );
+  }
+  return <View className={clsx(BADGE_CLASSES, FILL_CLASSES[tone])}>{content}</View>;
+});

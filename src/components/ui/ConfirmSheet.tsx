@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 interface ConfirmSheetProps {
   title: string;
@@ -28,7 +29,6 @@ export function ConfirmSheet({
   return (
     <Sheet
       title={title}
-      subtitle={message}
       onClose={onClose}
       footer={
         <>
@@ -36,6 +36,8 @@ export function ConfirmSheet({
           <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={onClose} />
         </>
       }
-    />
+    >
+      <Text tone="secondary">{message}</Text>
+    </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, memo } from 'react';
 
 import { type ColorName, colors } from '@/config/theme';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains the icon carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'ink' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'ink' }: IconProps) {
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

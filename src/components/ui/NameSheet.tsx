@@ -43,7 +43,7 @@ export function NameSheet({ title, initialName, maxLength, onSubmit, onClose }: 
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
-        onSubmitEditing={submitName}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitName}
       />
     </Sheet>
   );

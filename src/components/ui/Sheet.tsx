@@ -10,6 +10,7 @@ import Animated, {
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,8 +58,10 @@ function SheetPanel({ title, subtitle, onClose, action, footer, height = 'fit', 
     .activeOffsetY(8)
     .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      dragOffset.set(withTiming(0));
-      if (event.translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+      const isDismissed = event.translationY > DISMISS_DRAG_DISTANCE;
+      if (isDismissed) scheduleOnRN(onClose);
+      // The delay lets a dismissed sheet slide out from where it was released.
+      dragOffset.set(withDelay(isDismissed ? durationsMs.sheet : 0, withTiming(0)));
     });
   const heightStyle = height === 'full' ? styles.full : styles.fit;
 

@@ -1,3 +1,5 @@
+import { clsx } from 'clsx';
+import { useLayoutEffect } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager, { Toast } from 'toastify-react-native';
@@ -18,11 +20,18 @@ interface ToastContentProps {
 function renderToast({ type, text1, props }: ToastContentProps) {
   const action = props?.action;
   return (
-    <View className="pointer-events-auto mx-5 min-h-12 flex-row items-center gap-2.5 rounded-tile bg-ink pl-4 pr-1">
-      <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="inverse" />
-      <Text role="alert" variant="label" weight="medium" tone="inverse" className="shrink py-3 pr-3">
-        {text1}
-      </Text>
+    <View
+      className={clsx(
+        'mx-5 min-h-12 flex-row items-center gap-2.5 self-stretch rounded-field border-2 border-page pl-3.5 pr-1',
+        type === 'error' ? 'bg-danger-pressed' : 'bg-primary-pressed',
+      )}
+    >
+      <Pressable onPress={() => Toast.hide()} className="flex-1 flex-row items-center gap-2.5">
+        <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="inverse" />
+        <Text role="alert" variant="label" weight="medium" tone="inverse" className="flex-1 py-3 pr-3">
+          {text1}
+        </Text>
+      </Pressable>
       {action && (
         <Pressable
           role="button"
@@ -43,6 +52,8 @@ function renderToast({ type, text1, props }: ToastContentProps) {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // ToastManager leaves its timer running when it unmounts.
+  useLayoutEffect(() => () => Toast.hide(), []);
   return (
     <ToastManager
       config={{ success: renderToast, error: renderToast }}

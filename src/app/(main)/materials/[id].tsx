@@ -39,7 +39,7 @@ export default function MaterialScreen() {
             <AskButton itemId={id} />
             <Button
               label={t('materials.useInEstimate')}
-              onPress={() => router.push(`/estimates/new?materialIds=${id}`)}
+              onPress={() => router.navigate(`/estimates/new?materialIds=${id}`)}
               className="flex-1"
             />
           </Footer>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,7 +23,13 @@ export default function PlantsScreen() {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_PLANT_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  const plants = searchPlants(filterPlants(plantsQuery.data ?? [], filters), searchText);
+  // The typed character or the pressed chip renders first, and further input interrupts the cards.
+  const appliedText = useDeferredValue(searchText);
+  const appliedFilters = useDeferredValue(filters);
+  const plants = useMemo(
+    () => searchPlants(filterPlants(plantsQuery.data ?? [], appliedFilters), appliedText),
+    [plantsQuery.data, appliedFilters, appliedText],
+  );
 
   function clearFilters() {
     setSearchText('');
@@ -43,7 +49,7 @@ export default function PlantsScreen() {
       );
     }
     if (plants.length === 0) return <NoResults onClear={clearFilters} />;
-    return <PlantGrid plants={plants} queryKey={JSON.stringify([searchText, filters])} />;
+    return <PlantGrid plants={plants} queryKey={JSON.stringify([appliedText, appliedFilters])} />;
   }
 
   return (
