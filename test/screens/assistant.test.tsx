@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, FlatList, Linking } from 'react-native';
 
 import { pickPhoto } from '@/services/photos';
 import { signOut } from '@/services/session';
@@ -17,6 +17,9 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [mockPermission, async () => mockPermission, async () => mockPermission],
 }));
 jest.mock('@/services/photos', () => ({ ...jest.requireActual('@/services/photos'), pickPhoto: jest.fn() }));
+
+// The list's batching timer would otherwise update its state outside act(). Unmounting clears the timer.
+FlatList.defaultProps = { updateCellsBatchingPeriod: 60_000 };
 
 const MODEL_ERROR = new HttpError(502, 'assistant_unavailable', 'The assistant couldn’t answer, try again');
 const LIMIT_MESSAGE = 'Daily limit reached, resets at midnight IST';
