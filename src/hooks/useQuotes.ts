@@ -16,6 +16,7 @@ import type { InboxRequest, QuoteCreation, QuoteStatus, QuoteUpdate } from '@/ty
 
 import { useAccount } from './useAccount';
 import { useIsOffline } from './useIsOffline';
+import { USER_QUERY_KEY } from './useUser';
 
 export function useQuoteRequests() {
   return useInfiniteQuery({ ...createQuoteRequestListQuery(useAccount().api), select: selectPagedItems });
@@ -35,7 +36,7 @@ export function useInboxRequests(vendorId: string, statuses: readonly QuoteStatu
   // A 403 means that a curator has unlinked the listing, so the cached `vendorId` is out of date.
   const isForbidden = query.error instanceof ApiError && query.error.status === 403;
   useEffect(() => {
-    if (isForbidden) void queryClient.invalidateQueries({ queryKey: ['/me'] });
+    if (isForbidden) void queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
   }, [isForbidden, queryClient]);
   return query;
 }
