@@ -24,5 +24,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright requires a destructuring pattern as a fixture's first parameter, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

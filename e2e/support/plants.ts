@@ -38,6 +38,6 @@ export const selectSavedTab = (page, name) => page.getByRole('radio', { name, ex
 
 /** Answers the page's writes to the resource with a validation error. */
 export function refuseWrites(page, resource) {
-  const json = { code: 'validation_failed', message: 'Check the highlighted fields', fieldErrors: {} };
+  const json = { code: 'validation_failed', message: 'Some details need a correction', fieldErrors: {} };
   return page.route(`http://localhost:5100/${resource}/**`, (route) => route.fulfill({ status: 422, json }));
 }

@@ -41,7 +41,3 @@ export function filterPlants(
 export function countPlantFilters({ lightLevels, careLevels, petSafeOnly }: PlantFilters): number {
   return lightLevels.length + careLevels.length + Number(petSafeOnly);
 }
-
-export function toggleLevel<Level>(levels: readonly Level[], level: Level): Level[] {
-  return levels.includes(level) ? levels.filter((other) => other !== level) : [...levels, level];
-}

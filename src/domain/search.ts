@@ -16,3 +16,7 @@ export function createSearchMatcher(query: string): (texts: readonly string[]) =
 export function matchesFilter<Value>(selectedValues: readonly Value[], value: Value): boolean {
   return selectedValues.length === 0 || selectedValues.includes(value);
 }
+
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

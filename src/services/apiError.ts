@@ -1,4 +1,4 @@
-import i18next from 'i18next';
+import i18next, { t } from 'i18next';
 
 import type { ErrorResponse } from '@/types/api';
 
@@ -31,7 +31,7 @@ export function getRefusalMessage({ code, message }: Refusal): string {
 }
 
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? getRefusalMessage(error) : i18next.t('errors.internal_error');
+  return error instanceof ApiError ? getRefusalMessage(error) : t('errors.internal_error');
 }
 
 /** The server's message for one field of the request, or else the message of the whole error. */

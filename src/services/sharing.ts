@@ -17,7 +17,7 @@ interface ShareOptions {
 /** Opens the system share sheet for a local file. On a device without one, it shows an error toast. */
 export async function shareFile(uri: string, { mimeType, title }: ShareOptions): Promise<void> {
   if (!(await Sharing.isAvailableAsync())) {
-    showErrorToast(t('moodboards.sharingUnavailable'));
+    showErrorToast(t('common.sharingUnavailable'));
     return;
   }
   await Sharing.shareAsync(uri, { mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[mimeType], dialogTitle: title });

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/hi';
-import i18next from 'i18next';
+import i18next, { t } from 'i18next';
 
 const MAX_RELATIVE_DAYS = 6;
 
@@ -13,8 +13,8 @@ export function formatDate(timestamp: string | Date): string {
 export function formatRelativeDay(timestamp: string): string {
   const date = dayjs(timestamp).locale(i18next.language);
   const dayCount = dayjs().startOf('day').diff(date.startOf('day'), 'day');
-  if (dayCount <= 0) return i18next.t('common.today');
-  if (dayCount === 1) return i18next.t('common.yesterday');
-  if (dayCount <= MAX_RELATIVE_DAYS) return i18next.t('common.daysAgo', { dayCount });
+  if (dayCount <= 0) return t('common.today');
+  if (dayCount === 1) return t('common.yesterday');
+  if (dayCount <= MAX_RELATIVE_DAYS) return t('common.daysAgo', { dayCount });
   return date.format(date.isSame(dayjs(), 'year') ? 'D MMM' : 'D MMM YYYY');
 }

@@ -4,7 +4,6 @@ import {
   getBrowsablePlants,
   NO_PLANT_FILTERS,
   searchPlants,
-  toggleLevel,
 } from '@/domain/plants';
 
 import { getPlant, plants } from '../support/catalog';
@@ -63,9 +62,4 @@ it('countPlantFilters counts each selected value', () => {
   expect(countPlantFilters({ lightLevels: ['low', 'medium'], careLevels: ['easy'], petSafeOnly: true })).toBe(
     4,
   );
-});
-
-it('toggleLevel adds an absent level and removes a present one', () => {
-  expect(toggleLevel(['low'], 'medium')).toEqual(['low', 'medium']);
-  expect(toggleLevel(['low', 'medium'], 'low')).toEqual(['medium']);
 });

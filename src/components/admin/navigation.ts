@@ -3,5 +3,5 @@ import { router } from 'expo-router';
 import type { Section } from '@/domain/admin/sections';
 
 export function openEntryForm(section: Section, id: string): void {
-  router.push({ pathname: `/admin/${section}/[id]`, params: { id } });
+  router.navigate({ pathname: `/admin/${section}/[id]`, params: { id } });
 }

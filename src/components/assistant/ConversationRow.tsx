@@ -35,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
     <View className="justify-center">
       <PressableCard
         aria-label={`${title}, ${status}`}
-        onPress={() => router.push(`/assistant/${id}`)}
+        onPress={() => router.navigate(`/assistant/${id}`)}
         className="flex-row items-center gap-3 p-[5px] pr-11"
       >
         {coverItem ? (

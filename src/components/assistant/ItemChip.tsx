@@ -23,7 +23,7 @@ export function ItemChip({ item }: { item: CatalogItem }) {
     <Pressable
       role="button"
       aria-label={[item.name, ...warnings].join(', ')}
-      onPress={() => router.push(isPlant ? `/plants/${item.id}` : `/materials/${item.id}`)}
+      onPress={() => router.navigate(isPlant ? `/plants/${item.id}` : `/materials/${item.id}`)}
       className="max-w-full py-[3px] active:opacity-70"
     >
       <View className="min-h-[38px] flex-row items-center gap-2 rounded-full border border-ink/15 bg-card py-0.5 pl-1 pr-3.5">

@@ -24,7 +24,7 @@ export function BoardMaterials({ materials }: { materials: readonly Material[] }
             caption={
               material.archived ? t('common.noLongerListed') : t(`enums.category.${material.category}`)
             }
-            onPress={() => router.push(`/materials/${material.id}`)}
+            onPress={() => router.navigate(`/materials/${material.id}`)}
             className="grow"
             pictureClassName={material.archived ? 'h-[84px] opacity-50' : 'h-[84px]'}
           />

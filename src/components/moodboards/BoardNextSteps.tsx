@@ -25,7 +25,7 @@ export function BoardNextSteps({ board, name }: { board: MoodboardDraft; name: s
     mutationFn: () => createAirKit({ name, room: roomType, plantIds }),
     onSuccess: (kitId) => {
       playSuccessHaptic();
-      router.push(`/air-kits/${kitId}`);
+      router.navigate(`/air-kits/${kitId}`);
     },
     onError: showFailure,
   });
@@ -37,7 +37,7 @@ export function BoardNextSteps({ board, name }: { board: MoodboardDraft; name: s
         label={t('moodboards.estimate.label')}
         caption={t('moodboards.estimate.caption')}
         onPress={() =>
-          router.push({ pathname: '/estimates/[id]', params: { id: 'new', roomType, materialIds } })
+          router.navigate({ pathname: '/estimates/[id]', params: { id: 'new', roomType, materialIds } })
         }
       />
       {plantIds.length > 0 && (

@@ -32,7 +32,7 @@ export function BoardPlants({ plants }: { plants: readonly Plant[] }) {
               fit="cutout"
               title={plant.name}
               caption={plant.archived ? t('common.noLongerListed') : undefined}
-              onPress={() => router.push(`/plants/${plant.id}`)}
+              onPress={() => router.navigate(`/plants/${plant.id}`)}
               className="grow"
               pictureClassName={plant.archived ? 'h-[88px] opacity-50' : 'h-[88px]'}
             />

@@ -15,7 +15,10 @@ import { PaletteDots } from './PaletteDots';
 export const MoodboardCard = memo(function MoodboardCard({ board }: { board: Moodboard }) {
   const caption = useBoardCaption(board, board.name);
   return (
-    <PressableCard onPress={() => router.push(`/moodboards/${board.id}`)} className="flex-row gap-3 p-[5px]">
+    <PressableCard
+      onPress={() => router.navigate(`/moodboards/${board.id}`)}
+      className="flex-row gap-3 p-[5px]"
+    >
       <BoardPreview board={board} compact className="min-h-[116px] w-[38%] rounded-[15px] p-2" />
       <View className="flex-1 justify-center gap-1 py-1.5 pr-2">
         <Text variant="label" numberOfLines={2}>

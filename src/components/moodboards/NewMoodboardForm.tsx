@@ -38,7 +38,7 @@ export function NewMoodboardForm({ styles }: { styles: readonly Style[] }) {
 
   const generateBoard = () => {
     const boardId = randomUUID();
-    generateDraft(boardId, { roomType, styleId: style.id }, () => router.push(`/moodboards/${boardId}`));
+    generateDraft(boardId, { roomType, styleId: style.id }, () => router.navigate(`/moodboards/${boardId}`));
   };
 
   return (

@@ -16,7 +16,7 @@ export function SavedMoodboards() {
   const createAction = {
     label: t('moodboards.newBoard'),
     icon: 'sparkles',
-    onPress: () => router.push('/moodboards/new'),
+    onPress: () => router.navigate('/moodboards/new'),
   } as const;
 
   if (!query.data) return <QueryFallback query={query} />;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { type PlantFilters, toggleLevel } from '@/domain/plants';
+import type { PlantFilters } from '@/domain/plants';
+import { toggleValue } from '@/domain/search';
 import type { PlantLight } from '@/types/api';
 
 import { LIGHT_ICONS } from './lightIcons';
@@ -21,7 +22,7 @@ export const PlantFilterChips = memo(function PlantFilterChips({ filters, onChan
       icon={LIGHT_ICONS[level]}
       label={t(`plants.lightNeed.${level}`)}
       selected={filters.lightLevels.includes(level)}
-      onPress={() => onChange({ ...filters, lightLevels: toggleLevel(filters.lightLevels, level) })}
+      onPress={() => onChange({ ...filters, lightLevels: toggleValue(filters.lightLevels, level) })}
     />
   );
 
@@ -43,7 +44,7 @@ export const PlantFilterChips = memo(function PlantFilterChips({ filters, onChan
         icon="happy-outline"
         label={t('plants.careNeed.easy')}
         selected={filters.careLevels.includes('easy')}
-        onPress={() => onChange({ ...filters, careLevels: toggleLevel(filters.careLevels, 'easy') })}
+        onPress={() => onChange({ ...filters, careLevels: toggleValue(filters.careLevels, 'easy') })}
       />
       {renderLightChip('bright_indirect')}
       {renderLightChip('direct_sun')}

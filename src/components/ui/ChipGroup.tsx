@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { toggleValue } from '@/domain/search';
+
 import { Chip } from './Chip';
 import { Field } from './Field';
 import type { Option } from './option';
@@ -14,9 +16,6 @@ interface ChipGroupProps<Value> {
 
 /** A labelled multiple choice whose chips wrap. */
 export function ChipGroup<Value>({ label, options, values, onChange, error }: ChipGroupProps<Value>) {
-  const toggleValue = (value: Value) =>
-    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
-
   return (
     <Field label={label} error={error}>
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2 gap-y-0.5">
@@ -26,7 +25,7 @@ export function ChipGroup<Value>({ label, options, values, onChange, error }: Ch
             label={option.label}
             icon={option.icon}
             selected={values.includes(option.value)}
-            onPress={() => toggleValue(option.value)}
+            onPress={() => onChange(toggleValue(values, option.value))}
           />
         ))}
       </View>

@@ -14,7 +14,7 @@ import { QueryFallback } from '@/components/ui/QueryFallback';
 import { roomPictures } from '@/config/pictures';
 import { useConversations } from '@/hooks/useConversations';
 
-const openNewChat = () => router.push('/assistant/new');
+const openNewChat = () => router.navigate('/assistant/new');
 
 export default function ConversationsScreen() {
   const { t } = useTranslation();

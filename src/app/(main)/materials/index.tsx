@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,14 +24,8 @@ export default function MaterialsScreen() {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_MATERIAL_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  // The typed character or the pressed chip renders first, and further input interrupts the rows.
-  const appliedText = useDeferredValue(searchText);
-  const appliedFilters = useDeferredValue(filters);
-  const searchResults = useMaterialSearch(appliedText);
-  const materials = useMemo(
-    () => filterMaterials(searchResults ?? [], appliedFilters),
-    [searchResults, appliedFilters],
-  );
+  const searchResults = useMaterialSearch(searchText);
+  const materials = useMemo(() => filterMaterials(searchResults ?? [], filters), [searchResults, filters]);
   const activeFilterCount =
     filters.carbonScores.length + filters.vocLevels.length + filters.priceBands.length;
   const selectCategory = useCallback(
@@ -56,7 +50,7 @@ export default function MaterialsScreen() {
       );
     }
     if (materials.length === 0) return <NoResults onClear={clearFilters} />;
-    return <MaterialList materials={materials} queryKey={JSON.stringify([appliedText, appliedFilters])} />;
+    return <MaterialList materials={materials} queryKey={JSON.stringify([searchText, filters])} />;
   }
 
   return (

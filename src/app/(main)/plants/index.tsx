@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,12 +23,9 @@ export default function PlantsScreen() {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(NO_PLANT_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
-  // The typed character or the pressed chip renders first, and further input interrupts the cards.
-  const appliedText = useDeferredValue(searchText);
-  const appliedFilters = useDeferredValue(filters);
   const plants = useMemo(
-    () => searchPlants(filterPlants(plantsQuery.data ?? [], appliedFilters), appliedText),
-    [plantsQuery.data, appliedFilters, appliedText],
+    () => searchPlants(filterPlants(plantsQuery.data ?? [], filters), searchText),
+    [plantsQuery.data, filters, searchText],
   );
 
   function clearFilters() {
@@ -49,7 +46,7 @@ export default function PlantsScreen() {
       );
     }
     if (plants.length === 0) return <NoResults onClear={clearFilters} />;
-    return <PlantGrid plants={plants} queryKey={JSON.stringify([appliedText, appliedFilters])} />;
+    return <PlantGrid plants={plants} queryKey={JSON.stringify([searchText, filters])} />;
   }
 
   return (
