@@ -8,7 +8,11 @@ test('a generated board becomes an estimate, a swap, a request and a quote witho
   secondDevice: vendorPage,
   homeowner,
 }) => {
-  const vendor = await createVendor({ categories: ['flooring', 'wall_finish', 'paint'], rating: 5 });
+  const vendor = await createVendor({
+    city: 'Pune',
+    categories: ['flooring', 'wall_finish', 'paint'],
+    rating: 5,
+  });
   const sheet = page.getByRole('dialog');
   const boardWallMaterials = ['Lime plaster', 'Limewash (chuna)'];
   const [boardFloor, swappedFloor] = ['Athangudi tiles', 'Kota stone'];

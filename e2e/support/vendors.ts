@@ -16,7 +16,8 @@ export async function createListing(fields = {}) {
   const curator = await getCuratorSession();
   return curator.call('PUT', `/admin/vendors/${id}`, {
     name: `Chuna Works ${id.slice(0, 6)}`,
-    city: 'Pune',
+    // The sample vendors' cities stay as seeded, so that their lists fit on one screen.
+    city: 'Nagpur',
     categories: ['wall_finish', 'paint'],
     rating: 4.9,
     phoneNumber: '+919822012345',

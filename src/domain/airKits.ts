@@ -7,7 +7,7 @@ import { PLANT_CARE_LEVELS, PLANT_LIGHT_LEVELS, ROOM_TYPES } from './enums';
 import { createTextSchema } from './textSchema';
 
 export const MAX_AIR_KIT_COUNT = 100;
-export const MAX_AIR_KIT_NAME_LENGTH = 40;
+const MAX_AIR_KIT_NAME_LENGTH = 40;
 export const MAX_ITEM_COUNT = 100;
 export const MAX_QUANTITY = 20;
 

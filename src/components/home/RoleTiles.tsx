@@ -26,7 +26,7 @@ export function RoleTiles() {
               : t('home.inbox.caption')
           }
           icon="file-tray-outline"
-          texture={pictures.terracotta}
+          texture={pictures.kotaStone}
           newCount={newRequestCount}
           onPress={() => router.navigate('/inbox')}
         />
@@ -36,7 +36,7 @@ export function RoleTiles() {
           title={t('home.admin.title')}
           caption={t('home.admin.caption')}
           icon="construct-outline"
-          texture={pictures.kotaStone}
+          texture={pictures.terracotta}
           onPress={() => router.navigate('/admin')}
         />
       )}

@@ -20,13 +20,8 @@ function RowGap() {
   return <View className="h-2.5" />;
 }
 
-/** The virtualized body of a Screen. With `numColumns`, give each cell a horizontal margin of half a gap. */
-export function ScreenList<Item>({
-  onRefresh,
-  scrollResetKey,
-  numColumns = 1,
-  ...props
-}: ScreenListProps<Item>) {
+/** The virtualized body of a Screen. */
+export function ScreenList<Item>({ onRefresh, scrollResetKey, ...props }: ScreenListProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -36,7 +31,6 @@ export function ScreenList<Item>({
     <FlashList
       ref={listRef}
       drawDistance={DRAW_DISTANCE}
-      numColumns={numColumns}
       ItemSeparatorComponent={RowGap}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -44,7 +38,7 @@ export function ScreenList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={{
-        paddingHorizontal: numColumns > 1 ? sizes.gutter - sizes.gap / 2 : sizes.gutter,
+        paddingHorizontal: sizes.gutter,
         paddingTop: 4,
         paddingBottom: bottomInset + sizes.gutter,
       }}

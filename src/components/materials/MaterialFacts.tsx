@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { FactRow } from '@/components/ui/FactRow';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Text } from '@/components/ui/Text';
 import type { Material } from '@/types/api';
 import { formatNumber, formatPriceRange } from '@/utils/formatNumber';
 
@@ -17,41 +16,28 @@ export function MaterialFacts({ material }: { material: Material }) {
 
   return (
     <ListGroup title={t('materials.goodToKnow')}>
-      <Fact
+      <FactRow
         label={t('materials.climates')}
         value={material.climates.map((zone) => t(`enums.climateZone.${zone}`)).join(', ')}
       />
-      <Fact
+      <FactRow
         label={t('materials.surfaces')}
         value={material.surfaces.map((surface) => t(`enums.surface.${surface}`)).join(', ')}
       />
-      <Fact
+      <FactRow
         label={t('materials.wetRooms')}
         value={t(material.wetAreaSafe ? 'materials.wetSafe' : 'materials.notWetSafe')}
       />
-      {unit !== 'sqft' && <Fact label={t('materials.coverage')} value={coverage} />}
+      {unit !== 'sqft' && <FactRow label={t('materials.coverage')} value={coverage} />}
       {installedMin !== null && installedMax !== null && (
-        <Fact
+        <FactRow
           label={t('materials.installed')}
           value={`${formatPriceRange(installedMin, installedMax)} ${perSqft}`}
         />
       )}
       {material.aliases.length > 0 && (
-        <Fact label={t('materials.aliases')} value={material.aliases.join(', ')} />
+        <FactRow label={t('materials.aliases')} value={material.aliases.join(', ')} />
       )}
     </ListGroup>
-  );
-}
-
-function Fact({ label, value }: { label: string; value: string }) {
-  return (
-    <View accessible className="flex-row gap-3 px-3.5 py-3">
-      <Text variant="caption" tone="muted" className="w-[30%]">
-        {label}
-      </Text>
-      <Text variant="caption" weight="medium" className="flex-1">
-        {value}
-      </Text>
-    </View>
   );
 }

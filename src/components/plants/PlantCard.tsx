@@ -16,7 +16,7 @@ export const PlantCard = memo(function PlantCard({ plant }: { plant: Plant }) {
   const { t } = useTranslation();
   const caption = describePlant(t, plant);
   return (
-    <View className="mx-[5px] mb-2.5 grow">
+    <View className="flex-1">
       <PressableCard
         aria-label={[plant.name, caption, plant.petSafe && t('plants.petSafe')].filter(Boolean).join(', ')}
         onPress={() => router.navigate(`/plants/${plant.id}`)}

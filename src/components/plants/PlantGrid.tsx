@@ -11,8 +11,21 @@ import type { Plant } from '@/types/api';
 
 import { PlantCard } from './PlantCard';
 
-const getPlantId = (plant: Plant) => plant.id;
-const renderPlant = ({ item }: { item: Plant }) => <PlantCard plant={item} />;
+type PlantPair = [Plant, Plant | undefined];
+
+// Each list item is a row: with FlashList's `numColumns`, a row's cards keep unequal heights after a filter.
+function splitIntoPairs(plants: Plant[]): PlantPair[] {
+  return plants.flatMap((plant, index): PlantPair[] => (index % 2 === 0 ? [[plant, plants[index + 1]]] : []));
+}
+
+function renderPair({ item: [first, second] }: { item: PlantPair }) {
+  return (
+    <View className="flex-row gap-2.5">
+      <PlantCard plant={first} />
+      {second ? <PlantCard plant={second} /> : <View className="flex-1" />}
+    </View>
+  );
+}
 
 interface PlantGridProps {
   plants: Plant[];
@@ -27,15 +40,11 @@ export const PlantGrid = memo(function PlantGrid({ plants, queryKey }: PlantGrid
   return (
     <ScreenList
       scrollResetKey={queryKey}
-      numColumns={2}
-      data={plants}
-      keyExtractor={getPlantId}
-      renderItem={renderPlant}
-      // The cards have their own margin: the last cell gets no separator, so its card would be taller.
-      ItemSeparatorComponent={null}
+      data={splitIntoPairs(plants)}
+      renderItem={renderPair}
       onRefresh={refresh}
       ListHeaderComponent={
-        <View className="-mt-1 flex-row items-center justify-between gap-3 px-[5px]">
+        <View className="-mt-1 flex-row items-center justify-between gap-3">
           <Text variant="caption" tone="muted" aria-live="polite">
             {t('plants.count', { count: plants.length })}
           </Text>

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScroll } from '@/components/layout/ScreenScroll';
 import { TopBar } from '@/components/layout/TopBar';
 import { Button } from '@/components/ui/Button';
+import { FactRow } from '@/components/ui/FactRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -20,7 +21,6 @@ import { useReadReplies } from '@/hooks/useReadReplies';
 import type { QuoteRequest } from '@/types/api';
 import { formatDate } from '@/utils/formatDate';
 
-import { FactRow } from './FactRow';
 import { ReplyPanel } from './ReplyPanel';
 import { SnapshotCard } from './SnapshotCard';
 import { StatusBadge } from './StatusBadge';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from './Text';
 
 /** A read-only ListGroup row. */
 export function FactRow({ label, value }: { label: string; value: string }) {
@@ -9,7 +9,7 @@ export function FactRow({ label, value }: { label: string; value: string }) {
       <Text variant="caption" tone="muted" className="max-w-[45%]">
         {label}
       </Text>
-      <Text variant="label" weight="medium" className="flex-1 text-right">
+      <Text variant="caption" weight="medium" className="flex-1 text-right">
         {value}
       </Text>
     </View>
